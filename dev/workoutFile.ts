@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { SPORTS } from '@core/activity/types';
+
+import type { FakeWorkout } from './fakes/FakeHealthSource';
+
+const timestampSchema = z.iso.datetime({ offset: true }).transform((text) => Date.parse(text));
+const optionalNumberSchema = z.number().nullable().default(null);
+
+const workoutFileSchema = z.object({
+  sport: z.enum(SPORTS),
+  start: timestampSchema,
+  end: timestampSchema,
+  device: z
+    .object({
+      distanceM: optionalNumberSchema,
+      ascentM: optionalNumberSchema,
+      avgHrBpm: optionalNumberSchema,
+      maxHrBpm: optionalNumberSchema,
+    })
+    .prefault({}),
+  pauses: z.array(z.object({ start: timestampSchema, end: timestampSchema })).default([]),
+  route: z
+    .array(
+      z.object({
+        t: timestampSchema,
+        lat: z.number(),
+        lon: z.number(),
+        altM: optionalNumberSchema,
+        speedMps: optionalNumberSchema,
+      }),
+    )
+    .default([]),
+  heartRate: z.array(z.object({ t: timestampSchema, bpm: z.number() })).default([]),
+});
+
+/**
+ * Parses the JSON text of a recording: `{sport, start, end, device, pauses, route, heartRate}`.
+ * `device` holds the recorder's totals, which take the role of the health store's.
+ */
+export function parseWorkoutFile(text: string, id = 'workout-file'): FakeWorkout {
+  const result = workoutFileSchema.safeParse(JSON.parse(text));
+  if (!result.success) {
+    const [issue] = result.error.issues;
+    throw new Error(`Invalid workout file: ${issue.path.join('.')}: ${issue.message}`);
+  }
+  const { sport, start, end, device, pauses, route, heartRate } = result.data;
+  return {
+    id,
+    revision: `${start}-${end}-${route.length}`,
+    sport,
+    start,
+    end,
+    utcOffsetMinutes: null,
+    pauses,
+    totals: device,
+    placeName: null,
+    recordedWeather: null,
+    sourceName: 'Workout file',
+    route: route.sort((left, right) => left.t - right.t),
+    heartRate: heartRate.sort((left, right) => left.t - right.t),
+  };
+}
