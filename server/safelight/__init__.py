@@ -1,0 +1,1 @@
+"""The Safelight API: encrypted share storage, the web viewer and typical weather."""

@@ -1,0 +1,3 @@
+from safelight.cli import cli
+
+cli(prog_name="python -m safelight")

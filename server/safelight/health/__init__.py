@@ -1,0 +1,1 @@
+"""The health route for load balancers and monitors."""

@@ -1,0 +1,1 @@
+"""The lifecycle of a share, from its draft to its deletion."""

@@ -1,0 +1,148 @@
+from http import HTTPStatus
+from typing import Annotated, Any
+
+from fastapi import APIRouter, Depends, Path, Request, Response
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from safelight import errors
+from safelight.errors import describe_errors
+from safelight.services import ServicesDependency
+from safelight.shares.identifiers import ID_PATTERN
+from safelight.shares.multipart import get_content_length, read_file_field
+from safelight.shares.responses import ObjectResponse
+from safelight.shares.schemas import CreatedShare, PreviewCard, ShareContents, ShareStatus
+
+MAX_PREVIEW_BODY_BYTES = 32_000
+# The ids of 2,000 objects take 50 kB.
+MAX_FINALIZE_BODY_BYTES = 64_000
+
+BINARY_SCHEMA = {"type": "string", "format": "binary"}
+UPLOAD_SCHEMA = {"type": "object", "properties": {"file": BINARY_SCHEMA}, "required": ["file"]}
+UPLOAD_BODY = {"required": True, "content": {"multipart/form-data": {"schema": UPLOAD_SCHEMA}}}
+CIPHERTEXT_RESPONSE: dict[int | str, dict[str, Any]] = {
+    200: {"content": {ObjectResponse.media_type: {"schema": BINARY_SCHEMA}}}
+}
+BODY_LIMIT_RESPONSE: dict[int | str, dict[str, Any]] = {413: {"description": "content_too_large"}}
+OWNER_ERRORS = describe_errors(errors.UnauthorizedError, errors.ShareGoneError)
+
+ShareIdPath = Annotated[str, Path(alias="id", pattern=ID_PATTERN)]
+ObjectIdPath = Annotated[str, Path(alias="objectId", pattern=ID_PATTERN)]
+
+router = APIRouter(prefix="/shares", tags=["shares"])
+bearer_scheme = HTTPBearer(scheme_name="ownerSecret", auto_error=False)
+
+
+async def get_owner_secret(
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
+) -> str | None:
+    return credentials.credentials if credentials else None
+
+
+OwnerSecret = Annotated[str | None, Depends(get_owner_secret)]
+
+
+@router.post("", status_code=HTTPStatus.CREATED, responses=describe_errors(errors.RateLimitedError))
+async def create_share(request: Request, services: ServicesDependency) -> CreatedShare:
+    """Create a draft that expires in 30 days."""
+    services.rate_limiter.count_request(request.client.host if request.client else "")
+    return await services.shares.create_share()
+
+
+@router.put(
+    "/{id}/objects/{objectId}",
+    status_code=HTTPStatus.NO_CONTENT,
+    openapi_extra={"requestBody": UPLOAD_BODY},
+    responses=OWNER_ERRORS
+    | describe_errors(
+        errors.UploadTimeoutError,
+        errors.ConflictError,
+        errors.LengthRequiredError,
+        errors.ContentTooLargeError,
+        errors.InsufficientStorageError,
+    ),
+)
+async def upload_object(
+    share_id: ShareIdPath,
+    object_id: ObjectIdPath,
+    owner_secret: OwnerSecret,
+    request: Request,
+    services: ServicesDependency,
+) -> None:
+    """Add one encrypted object to a draft."""
+    await services.shares.authenticate_owner(share_id, owner_secret)
+    chunks = read_file_field(request, services.settings.upload_idle_timeout_s)
+    await services.uploads.store_object(share_id, object_id, get_content_length(request), chunks)
+
+
+@router.put(
+    "/{id}/preview",
+    status_code=HTTPStatus.NO_CONTENT,
+    max_body_size=MAX_PREVIEW_BODY_BYTES,
+    responses=OWNER_ERRORS | BODY_LIMIT_RESPONSE,
+)
+async def save_preview(
+    share_id: ShareIdPath,
+    card: PreviewCard,
+    owner_secret: OwnerSecret,
+    services: ServicesDependency,
+) -> None:
+    """Store the unencrypted card for link previews."""
+    await services.shares.authenticate_owner(share_id, owner_secret)
+    await services.shares.save_preview_card(share_id, card)
+
+
+@router.post(
+    "/{id}/finalize",
+    max_body_size=MAX_FINALIZE_BODY_BYTES,
+    responses=OWNER_ERRORS | BODY_LIMIT_RESPONSE | describe_errors(errors.ConflictError),
+)
+async def finalize_share(
+    share_id: ShareIdPath,
+    contents: ShareContents,
+    owner_secret: OwnerSecret,
+    services: ServicesDependency,
+) -> ShareStatus:
+    """Make the share viewable. Idempotent for an equal body."""
+    state = await services.shares.authenticate_owner(share_id, owner_secret)
+    await services.shares.finalize_share(share_id, contents)
+    return ShareStatus(view_count=state.view_count, expires_at=state.expires_at, is_finalized=True)
+
+
+@router.get("/{id}", responses=OWNER_ERRORS)
+async def get_share_status(
+    share_id: ShareIdPath, owner_secret: OwnerSecret, services: ServicesDependency
+) -> ShareStatus:
+    state = await services.shares.authenticate_owner(share_id, owner_secret)
+    return ShareStatus(
+        view_count=state.view_count, expires_at=state.expires_at, is_finalized=state.is_finalized
+    )
+
+
+@router.delete("/{id}", status_code=HTTPStatus.NO_CONTENT, responses=OWNER_ERRORS)
+async def revoke_share(
+    share_id: ShareIdPath, owner_secret: OwnerSecret, services: ServicesDependency
+) -> None:
+    """Delete the objects, the card and the record."""
+    await services.shares.revoke_share(share_id, owner_secret)
+
+
+@router.get(
+    "/{id}/manifest",
+    response_class=Response,
+    responses=CIPHERTEXT_RESPONSE | describe_errors(errors.ShareGoneError),
+)
+async def get_manifest(share_id: ShareIdPath, services: ServicesDependency) -> Response:
+    """Return the encrypted manifest. Only this route counts a view."""
+    return ObjectResponse(await services.shares.open_manifest(share_id))
+
+
+@router.get(
+    "/{id}/objects/{objectId}",
+    response_class=Response,
+    responses=CIPHERTEXT_RESPONSE | describe_errors(errors.NotFoundError, errors.ShareGoneError),
+)
+async def get_object(
+    share_id: ShareIdPath, object_id: ObjectIdPath, services: ServicesDependency
+) -> Response:
+    """Return one encrypted object."""
+    return ObjectResponse(await services.shares.open_object(share_id, object_id))

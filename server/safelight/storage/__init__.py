@@ -1,0 +1,1 @@
+"""Storage of encrypted objects on disk or in an S3 bucket."""
