@@ -11,6 +11,9 @@ from safelight.middleware import PrivacyHeadersMiddleware, RequestLogMiddleware
 from safelight.services import Services
 from safelight.shares.cleanup import create_cleanup_scheduler
 from safelight.shares.endpoints import router as shares_router
+from safelight.viewer.assets import create_assets_app
+from safelight.viewer.endpoints import router as viewer_router
+from safelight.weather.endpoints import router as weather_router
 
 
 @asynccontextmanager
@@ -36,7 +39,7 @@ def create_api() -> FastAPI:
         telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
     )
     add_error_handlers(app)
-    for router in (shares_router, health_router):
+    for router in (shares_router, viewer_router, weather_router, health_router):
         app.include_router(router)
     return app
 
@@ -44,6 +47,7 @@ def create_api() -> FastAPI:
 def create_app(services: Services) -> FastAPI:
     app = create_api()
     app.state.services = services
+    app.mount("/viewer", create_assets_app(services.settings.viewer_directory))
     app.add_middleware(
         CORSMiddleware,
         allow_origins=services.settings.cors_origins,

@@ -1,5 +1,6 @@
 from typing import Annotated
 
+from anyio import CapacityLimiter
 from fastapi import Depends, Request
 
 from safelight.database import create_database_engine
@@ -10,6 +11,9 @@ from safelight.shares.uploads import UploadService
 from safelight.storage.disk import DiskStorage
 from safelight.storage.interface import ObjectStorage
 from safelight.storage.s3 import S3Storage
+
+# Bounds the memory and the threads that unauthenticated requests for cards can occupy.
+MAX_CONCURRENT_RENDERS = 2
 
 
 def create_storage(settings: Settings) -> ObjectStorage:
@@ -28,6 +32,7 @@ class Services:
         self.shares = ShareService(self.engine, self.storage)
         self.uploads = UploadService(self.engine, self.storage, settings)
         self.rate_limiter = CreationRateLimiter(settings.max_shares_per_hour)
+        self.render_limiter = CapacityLimiter(MAX_CONCURRENT_RENDERS)
 
 
 async def get_services(request: Request) -> Services:

@@ -1,0 +1,1 @@
+"""The link preview card, as text and as a PNG."""

@@ -1,0 +1,1 @@
+"""The page and assets that a recipient opens in a browser."""
