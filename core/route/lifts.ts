@@ -49,7 +49,11 @@ export function analyzeDownhillDay(profile: RouteProfile, sport: Sport): Downhil
   if (!isLiftServed) return null;
 
   const descents = findAltitudeLegs(altitudeM, MIN_REVERSAL_M).filter((leg) => leg.changeM < 0);
-  return { lifts, runs, descentM: sumHeightsM(descents) };
+  return {
+    lifts: lifts.map(({ startIndex, endIndex }) => ({ startIndex, endIndex })),
+    runs,
+    descentM: sumHeightsM(descents),
+  };
 }
 
 /** Returns the lift rides, which are drawn dim. Empty unless the activity is a downhill day. */
