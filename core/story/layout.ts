@@ -1,0 +1,142 @@
+import { computeBounds } from '@core/geo/bounds';
+import type { Bounds, Size } from '@core/geo/types';
+import type { StoryMap } from '@core/map/types';
+
+import { type Camera, type CameraPath, fitCamera } from './camera';
+import { type Collage, layoutCollage } from './collage';
+import { DIAL_BOUNDS } from './dial';
+import { planFollowCamera } from './followCamera';
+import { sampleRoute } from './frame';
+import { clamp } from './interpolation';
+import { type LayerLayout, layoutLayer } from './mapLayers';
+import { type Marker, placeMarkers } from './markers';
+import type { Rect, Story, StoryHighlight } from './types';
+
+const MAX_ZOOM = 2.3;
+/** Without streets there is little to see up close. */
+const MAX_ZOOM_WITHOUT_STREETS = 1.4;
+const MIN_FOCUS_EXTENT_M = 100;
+/** Leaves room for half a pin beside the route. */
+const ROUTE_MARGIN = 28;
+const MEDIA_MARGIN = 12;
+/** The space below a picture for its caption. */
+export const CAPTION_HEIGHT = 28;
+const HIGHLIGHT_MARKER_SIZE = 24;
+const MIN_STAGE_LENGTH = 80;
+
+export interface Viewport extends Size {
+  pixelRatio: number;
+  /** The part of the screen that the heading and the counters leave free. */
+  stage: Rect;
+  /** The part of `stage` that the end card leaves free. */
+  summaryStage: Rect;
+  isMotionReduced: boolean;
+}
+
+export interface StoryLayout {
+  viewport: Viewport;
+  cameraPath: CameraPath;
+  /** Null without a map, and with Reduce Motion. */
+  wideLayer: LayerLayout | null;
+  routeLayer: LayerLayout;
+  /** One for each segment. */
+  pins: Marker[];
+  /** One for each segment. */
+  collages: Collage[];
+  highlightMarkers: (Marker & { kind: StoryHighlight['kind'] })[];
+}
+
+function insetRect(rect: Rect, horizontal: number, top: number, bottom: number): Rect {
+  return {
+    x: rect.x + horizontal,
+    y: rect.y + top,
+    width: Math.max(MIN_STAGE_LENGTH, rect.width - 2 * horizontal),
+    height: Math.max(MIN_STAGE_LENGTH, rect.height - top - bottom),
+  };
+}
+
+function getRouteArea(stage: Rect): Rect {
+  const verticalMargin = Math.min(ROUTE_MARGIN, stage.height / 12);
+  return insetRect(stage, ROUTE_MARGIN, verticalMargin, verticalMargin);
+}
+
+function computeFocus(story: Story): Bounds {
+  if (story.origin === null) return DIAL_BOUNDS;
+  const { minX, minY, maxX, maxY } = computeBounds(story.keyframes);
+  const paddingX = Math.max(0, MIN_FOCUS_EXTENT_M - (maxX - minX)) / 2;
+  const paddingY = Math.max(0, MIN_FOCUS_EXTENT_M - (maxY - minY)) / 2;
+  return {
+    minX: minX - paddingX,
+    minY: minY - paddingY,
+    maxX: maxX + paddingX,
+    maxY: maxY + paddingY,
+  };
+}
+
+function planCameraPath(story: Story, map: StoryMap | null, viewport: Viewport): CameraPath {
+  const { durationS } = story;
+  const focus = computeFocus(story);
+  const closing = fitCamera(focus, getRouteArea(viewport.summaryStage));
+  if (viewport.isMotionReduced) {
+    return { opening: closing, samples: [closing, closing], closing, durationS };
+  }
+  const routeArea = getRouteArea(viewport.stage);
+  const overview = fitCamera(focus, routeArea);
+  if (story.origin === null) {
+    return { opening: overview, samples: [overview, overview], closing, durationS };
+  }
+  const maxZoom = map?.hasStreetDetail ? MAX_ZOOM : MAX_ZOOM_WITHOUT_STREETS;
+  return {
+    opening: map ? fitCamera(map.wideView.focus, viewport.stage) : overview,
+    samples: planFollowCamera(story, focus, routeArea, maxZoom),
+    closing,
+    durationS,
+  };
+}
+
+function layoutMarkers(
+  story: Story,
+  camera: Camera,
+  area: Rect,
+): Pick<StoryLayout, 'pins' | 'highlightMarkers'> {
+  const { segments, keyframes } = story;
+  const stageLength = Math.min(area.width, area.height);
+  const pinSize = Math.round(clamp(stageLength / (6 + segments.length / 4), 28, 52));
+  const highlights = story.highlights.flatMap(({ kind, markerProgress }) =>
+    markerProgress === null ? [] : [{ kind, progress: markerProgress }],
+  );
+  const requests = [
+    ...segments.map(({ progress }) => ({ progress, size: pinSize })),
+    ...highlights.map(({ progress }) => ({ progress, size: HIGHLIGHT_MARKER_SIZE })),
+  ].map(({ progress, size }) => ({ anchor: sampleRoute(keyframes, progress).head, size }));
+  const markers = placeMarkers(requests, camera, area);
+  return {
+    pins: markers.slice(0, segments.length),
+    highlightMarkers: highlights.map(({ kind }, index) => ({
+      ...markers[segments.length + index],
+      kind,
+    })),
+  };
+}
+
+/** Computes everything about a story that depends on the size of the screen. */
+export function layoutStory(story: Story, map: StoryMap | null, viewport: Viewport): StoryLayout {
+  const cameraPath = planCameraPath(story, map, viewport);
+  const { opening, samples, closing } = cameraPath;
+  const closestScale = Math.max(closing.scale, ...samples.map(({ scale }) => scale));
+  const mediaArea = insetRect(viewport.stage, MEDIA_MARGIN, 0, CAPTION_HEIGHT);
+  const hasWideLayer = map !== null && !viewport.isMotionReduced;
+  return {
+    viewport,
+    cameraPath,
+    wideLayer: hasWideLayer ? layoutLayer([opening], opening.scale, viewport) : null,
+    routeLayer: layoutLayer([...samples, closing], closestScale, viewport),
+    ...layoutMarkers(story, closing, viewport.summaryStage),
+    collages: story.segments.map(({ mediaIndices }) =>
+      layoutCollage(
+        mediaIndices.map((index) => story.media[index]),
+        mediaArea,
+      ),
+    ),
+  };
+}
