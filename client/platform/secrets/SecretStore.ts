@@ -1,0 +1,6 @@
+/** Keys may contain letters, digits, `.`, `-` and `_`. Values stay below 2 kB. */
+export interface SecretStore {
+  getSecret(key: string): Promise<string | null>;
+  setSecret(key: string, value: string): Promise<void>;
+  deleteSecret(key: string): Promise<void>;
+}
