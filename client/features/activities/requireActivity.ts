@@ -1,0 +1,19 @@
+import type { Services } from '@/platform/Services';
+
+import { getActivityImporter } from './ActivityImporter';
+import { findStoredActivity } from './cache/activityReads';
+import { ActivityNotFoundError } from './errors';
+import type { StoredActivity } from './storedActivity';
+
+/** Returns the activity, after an import if the cache was purged or rebuilt without it. */
+export async function requireActivity(
+  services: Services,
+  activityId: string,
+): Promise<StoredActivity> {
+  const cached = await findStoredActivity(services, activityId);
+  if (cached !== null) return cached;
+  await getActivityImporter(services).start().summaries;
+  const imported = await findStoredActivity(services, activityId);
+  if (imported === null) throw new ActivityNotFoundError(activityId);
+  return imported;
+}

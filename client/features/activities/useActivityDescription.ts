@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { useFormatter } from '@/features/settings/useFormatter';
+import { useActivityTitle } from '@/locales/useActivityTitle';
+import type { Activity } from '@core/activity/types';
+import { formatDuration, joinQuantity, type Quantity } from '@core/format/formatter';
+
+import { useActivityPreviewQuery } from './queries';
+
+/** Displayed while the preview loads, and when it cannot be loaded. */
+const EMPTY_PREVIEW = { outlinePath: '', photoCount: 0, coverAssetId: null };
+
+interface ActivityDescription {
+  title: string;
+  day: string;
+  time: string;
+  distance: Quantity;
+  duration: string;
+  preview: { outlinePath: string; photoCount: number; coverAssetId: string | null };
+  accessibilityLabel: string;
+}
+
+/** The content that a row or card displays for `activity`. */
+export function useActivityDescription(activity: Activity): ActivityDescription {
+  const { t } = useTranslation(['activities', 'common']);
+  const formatter = useFormatter();
+  const title = useActivityTitle()(activity);
+  const preview = useActivityPreviewQuery(activity).data ?? EMPTY_PREVIEW;
+  const day = formatter.formatDate(activity, 'weekdayDayMonth');
+  const time = formatter.formatDate(activity, 'time');
+  const distance = formatter.formatDistance(activity.distanceM);
+  const duration = formatDuration(activity.durationS);
+
+  const labelParts = [title, t(`common:sports.${activity.sport}`), day, time];
+  if (activity.distanceM !== null) labelParts.push(joinQuantity(distance));
+  labelParts.push(duration);
+  if (preview.photoCount > 0) labelParts.push(t('photoCount', { count: preview.photoCount }));
+
+  return {
+    title,
+    day,
+    time,
+    distance,
+    duration,
+    preview,
+    accessibilityLabel: labelParts.join(', '),
+  };
+}
