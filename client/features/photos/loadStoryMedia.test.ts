@@ -1,6 +1,6 @@
-import { toTimerS } from '@core/route/timer';
-import { METERS_PER_DEGREE } from '@core/geo/distance';
 import type { Services } from '@/platform/Services';
+import { METERS_PER_DEGREE } from '@core/geo/distance';
+import { toTimerS } from '@core/route/timer';
 import { buildRoute, HOUR_MS, MINUTE_MS, START } from '@test/builders';
 import { createTestServices } from '@test/createTestServices';
 import { buildFakeAsset, buildFakeWorkout } from '@test/fakeBuilders';
