@@ -29,6 +29,13 @@ DECEMBER_INDEX = 11
 # Fitted to the stations with an even WMO number, as are the coefficients in `estimate_sky`.
 STATION_MAP_WARMING_C = 1.0
 STATION_MAP_WEIGHT = 0.8
+VALLEY_WEIGHT = 0.4
+
+MIN_STATION_LAT = -56
+MAX_STATION_LAT = 78
+
+MIN_ICE_LAT = 60
+MIN_ICE_THICKNESS_M = 300
 
 LAND_ROUGHNESS_M = 0.1
 SEA_ROUGHNESS_M = 0.0002
@@ -36,12 +43,17 @@ KPH_PER_MPS = 3.6
 
 QUANTIZATION_STEPS = {
     "sea_level_temp_c": 0.2,
-    "elevation_m": 10,
+    "elevation_m": 20,
     "daily_range_c": 0.5,
     "sunshine_fraction": 0.02,
     "wet_day_fraction": 0.02,
     "wind_kph": 0.5,
 }
+
+
+def list_latitudes(row_count: int) -> Field:
+    """Returns the latitude of each row's center, as a column vector."""
+    return np.asarray(90 - (np.arange(row_count) + 0.5) * 180 / row_count).reshape(-1, 1)
 
 
 def resample_field(field: Field, row_count: int = ROW_COUNT) -> Field:
@@ -57,10 +69,44 @@ def resample_field(field: Field, row_count: int = ROW_COUNT) -> Field:
 
 
 def interpolate_months(july: Field, december: Field) -> Field:
-    """Returns 12 layers on a cosine: June and July equal `july`, December and January `december`."""
+    """Returns 12 layers on a cosine that has its extremes on 1 July and 1 January."""
     cosine = np.cos(2 * np.pi * (np.arange(12) - 5.5) / 12)
     july_weight = (0.5 + 0.5 * cosine / cosine.max()).reshape(12, 1, 1)
     return np.asarray(july_weight * july + (1 - july_weight) * december)
+
+
+def add_ice_sheets(terrain: Terrain, reanalysis: Reanalysis) -> Terrain:
+    """Uses the reanalysis surface where `terrain` holds the bedrock under ice, or no data."""
+    row_count = len(terrain.elevation_m)
+    coarse_elevation_m = resample_field(terrain.elevation_m, len(reanalysis.elevation_m))
+    thickness_m = resample_field(reanalysis.elevation_m - coarse_elevation_m, row_count)
+    is_ice = (thickness_m > MIN_ICE_THICKNESS_M) & (abs(list_latitudes(row_count)) > MIN_ICE_LAT)
+    return Terrain(
+        elevation_m=np.where(
+            is_ice, resample_field(reanalysis.elevation_m, row_count), terrain.elevation_m
+        ),
+        land_fraction=np.where(is_ice, 1, terrain.land_fraction),
+    )
+
+
+def compute_start_elevation_m(terrain: Terrain) -> Field:
+    """Lowers each cell toward its lowest neighbor: towns and trailheads lie in the valleys."""
+    valley_elevation_m = ndimage.minimum_filter(terrain.elevation_m, size=3)
+    return np.asarray(
+        (1 - VALLEY_WEIGHT) * terrain.elevation_m + VALLEY_WEIGHT * valley_elevation_m
+    )
+
+
+def compute_station_coverage(terrain: Terrain) -> Field:
+    """Returns 1 near land that has stations. It falls to 0 on the open sea and near the poles."""
+    latitudes = list_latitudes(ROW_COUNT)
+    is_covered = (
+        (resample_field(terrain.land_fraction) > 0)
+        & (latitudes > MIN_STATION_LAT)
+        & (latitudes < MAX_STATION_LAT)
+    )
+    coverage = ndimage.maximum_filter(is_covered, size=9).astype(np.float64)
+    return np.asarray(ndimage.uniform_filter(coverage, size=7))
 
 
 def compute_sea_level_temp_c(
@@ -77,15 +123,17 @@ def compute_sea_level_temp_c(
         )
         return np.asarray(map_temp_c - monthly_temp_c[month_index])
 
-    return monthly_temp_c + STATION_MAP_WEIGHT * interpolate_months(
+    weight = STATION_MAP_WEIGHT * compute_station_coverage(terrain)
+    correction_c = interpolate_months(
         compute_correction_c("temp-july", JULY_INDEX),
         compute_correction_c("temp-dec", DECEMBER_INDEX),
     )
+    return np.asarray(monthly_temp_c + weight * correction_c)
 
 
 def compute_daylight_anomaly() -> Field:
     """Returns the daylight fraction of the day minus 0.5, by month and row."""
-    latitudes = 90 - (np.arange(ROW_COUNT) + 0.5) * 180 / ROW_COUNT
+    latitudes = list_latitudes(ROW_COUNT).ravel()
     hours = [
         [[compute_daylight_hours(lat, (month + 0.5) / 12)] for lat in latitudes]
         for month in range(12)
@@ -120,12 +168,14 @@ def estimate_sky(
         0.5 - 0.64 * direct_fraction + 0.34 * humidity_anomaly + 0.55 * rainfall_level
     )
     daily_range_c = (
-        5.3
-        + 7.8 * direct_fraction
-        - 9.3 * humidity
-        - 1.1 * rainfall_level
-        + 4.4 * daylight_anomaly
-        + 7.0 * resample_field(terrain.land_fraction)
+        -0.2
+        + 12.5 * direct_fraction
+        - 5.1 * humidity
+        - 7.4 * humidity_anomaly
+        - 1.4 * rainfall_level
+        + 3.6 * daylight_anomaly
+        + 6.5 * resample_field(terrain.land_fraction)
+        + 0.0006 * resample_field(terrain.elevation_m)
     )
     # The regression is fitted to daily extremes. In the polar night these follow no daily cycle.
     daylight_weight = np.clip((daylight_anomaly + 0.5) * 3, 0, 1)
@@ -169,13 +219,13 @@ def main() -> None:
     arguments = parser.parse_args()
 
     reanalysis = read_gpt2w(arguments.gpt2w)
-    terrain = read_terrain(arguments.altitude)
+    terrain = add_ice_sheets(read_terrain(arguments.altitude), reanalysis)
     write_grids(
         {
             "sea_level_temp_c": compute_sea_level_temp_c(
                 reanalysis, terrain, arguments.marble_maps
             ),
-            "elevation_m": terrain.elevation_m,
+            "elevation_m": compute_start_elevation_m(terrain),
             "wind_kph": compute_wind_kph(terrain, arguments.era5),
             **estimate_sky(reanalysis, terrain, arguments.marble_maps, arguments.era5),
         }

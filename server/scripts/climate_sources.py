@@ -34,7 +34,7 @@ class ArrayUnpickler(pickle.Unpickler):
 
 @dataclass(frozen=True)
 class Reanalysis:
-    """Monthly fields on a 1° grid, indexed [month, row, column]."""
+    """Fields on a 1° grid. Temperature and humidity have a leading axis of 12 months."""
 
     temp_c: Field
     relative_humidity: Field
@@ -64,7 +64,7 @@ def read_gpt2w(path: Path) -> Reanalysis:
     return Reanalysis(
         temp_c=temp_c,
         relative_humidity=np.clip(vapor_pressure_pa / saturation_pressure_pa, 0, 1),
-        elevation_m=reshape_layers(elevation_m),
+        elevation_m=reshape_layers(elevation_m)[0],
     )
 
 
@@ -89,7 +89,9 @@ def read_terrain(path: Path) -> Terrain:
 def read_gray_map(maps_directory: Path, name: str) -> Field:
     """Returns the gray levels, 0..1, of one of Marble's 1/6° maps."""
     with Image.open(maps_directory / name / f"{name}.jpg") as image:
-        return np.asarray(image.convert("L"), dtype=np.float64) / 255
+        levels = np.asarray(image.convert("L"), dtype=np.float64) / 255
+    # The first row and column are a black or white border.
+    return np.pad(levels[1:, 1:], (1, 0), mode="edge")
 
 
 def read_temperature_map(maps_directory: Path, name: str) -> Field:

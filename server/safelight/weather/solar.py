@@ -14,15 +14,7 @@ class SolarTime:
     """0 at the start of 1 January."""
     hour: float
     """Local mean solar time; the sun is highest at 12."""
-    daylight_hours: float
-
-    @property
-    def sunrise_hour(self) -> float:
-        return 12 - self.daylight_hours / 2
-
-    @property
-    def is_daytime(self) -> bool:
-        return self.sunrise_hour <= self.hour < 24 - self.sunrise_hour
+    is_daytime: bool
 
 
 def compute_daylight_hours(lat: float, year_fraction: float) -> float:
@@ -37,8 +29,10 @@ def compute_daylight_hours(lat: float, year_fraction: float) -> float:
 def compute_solar_time(lat: float, lon: float, time: datetime) -> SolarTime:
     elapsed_days = (time - EPOCH) / timedelta(days=1)
     year_fraction = elapsed_days / DAYS_PER_YEAR % 1
+    hour = (elapsed_days * 24 + lon / 15) % 24
+    half_daylight_hours = compute_daylight_hours(lat, year_fraction) / 2
     return SolarTime(
         year_fraction=year_fraction,
-        hour=(elapsed_days * 24 + lon / 15) % 24,
-        daylight_hours=compute_daylight_hours(lat, year_fraction),
+        hour=hour,
+        is_daytime=-half_daylight_hours <= hour - 12 < half_daylight_hours,
     )
