@@ -2,15 +2,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors } from '@core/theme/colors';
-import { radii, sizes, spacing } from '@core/theme/metrics';
-import { describeWeather } from '@core/weather/describeWeather';
-import type { StoryWeather } from '@core/weather/schema';
-
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { PressableScale } from '@/components/PressableScale';
 import { useFormatter } from '@/features/settings/useFormatter';
+import { colors } from '@core/theme/colors';
+import { radii, sizes, spacing } from '@core/theme/metrics';
+import { describeWeather } from '@core/weather/describeWeather';
+import type { StoryWeather } from '@core/weather/schema';
 
 import { WeatherDialog } from './WeatherDialog';
 

@@ -1,16 +1,15 @@
-import type { Timestamp } from '@core/activity/types';
-import type { LatLon } from '@core/geo/types';
-import { typicalWeatherSchema, type TypicalWeather } from '@core/weather/schema';
-
 import { getApiClient } from '@/api/client';
 import { sendRequest } from '@/api/sendRequest';
 import type { Services } from '@/platform/Services';
+import type { Timestamp } from '@core/activity/types';
+import type { LatLon } from '@core/geo/types';
+import { typicalWeatherSchema, type TypicalWeather } from '@core/weather/schema';
 
 const HOUR_MS = 3_600_000;
 export const WEATHER_TIMEOUT_MS = 8000;
 
 /** 0.1° is about 11 km, which identifies a town but not an address. */
-function roundCoordinate(degrees: number): number {
+export function roundCoordinate(degrees: number): number {
   return Math.round(degrees * 10) / 10;
 }
 

@@ -1,11 +1,10 @@
 import * as z from 'zod/mini';
 
+import { defineSingleton, type Services } from '@/platform/Services';
+import { defineRecordStore } from '@/storage/recordStore';
 import type { Activity, Timestamp } from '@core/activity/types';
 import type { LatLon } from '@core/geo/types';
 import { typicalWeatherSchema, type StoryWeather, type TypicalWeather } from '@core/weather/schema';
-
-import { defineSingleton, type Services } from '@/platform/Services';
-import { defineRecordStore } from '@/storage/recordStore';
 
 import { fetchTypicalWeather } from './fetchTypicalWeather';
 

@@ -1,9 +1,8 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useServices } from '@/platform/ServicesContext';
 import type { LatLon } from '@core/geo/types';
 import type { StoryWeather } from '@core/weather/schema';
-
-import { useServices } from '@/platform/ServicesContext';
 
 import { loadWeather, type WeatherActivity } from './loadWeather';
 
