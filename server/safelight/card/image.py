@@ -6,7 +6,7 @@ import numpy as np
 from PIL import Image, ImageDraw
 
 from safelight.card import text, typography
-from safelight.card.route import parse_route_path, render_route_mask
+from safelight.card.route import parse_route_path, render_play_symbol_mask, render_route_mask
 from safelight.shares.schemas import PreviewCard
 
 CARD_WIDTH = 1200
@@ -20,13 +20,14 @@ MUTED_TEXT_COLOR = "#A39B8E"
 ACCENT_COLOR = "#FFB020"
 SPORT_COLORS = {"run": "#F0806A", "ride": "#45BFAE", "hike": "#A5C261", "snow": "#93B9F2"}
 
-ROUTE_LEFT = 700
+ROUTE_LEFT = 724
 ROUTE_TOP = 62
-ROUTE_WIDTH = 440
+ROUTE_WIDTH = 420
 ROUTE_HEIGHT = CARD_HEIGHT - 2 * ROUTE_TOP
 GLOW_RADIUS = 520
 GLOW_OPACITY = 0.15
 
+TEXT_WIDTH = 610
 HEADING_BASELINE = 101
 TITLE_TOP = 141
 TITLE_LINE_HEIGHT = 1.22
@@ -49,7 +50,7 @@ def render_background() -> Image.Image:
 
 def choose_heading_and_title(card: PreviewCard) -> tuple[str, str]:
     """The title is the place, or the sport if the place is empty or the font cannot draw it."""
-    sport = text.SPORT_NAMES[card.sport].upper()
+    sport = card.sport.upper()
     date = text.format_date(card).upper()
     place = unicodedata.normalize("NFC", card.place.upper())
     if place and typography.has_display_glyphs(place):
@@ -57,15 +58,15 @@ def choose_heading_and_title(card: PreviewCard) -> tuple[str, str]:
     return date, sport
 
 
-def draw_title(draw: ImageDraw.ImageDraw, title: str, max_width: int) -> None:
-    font, lines = typography.fit_title(title, max_width)
+def draw_title(draw: ImageDraw.ImageDraw, title: str) -> None:
+    font, lines = typography.fit_title(title, TEXT_WIDTH)
     cap_height = -font.getbbox("H", anchor="ls")[1]
     for index, line in enumerate(lines):
         baseline = TITLE_TOP + cap_height + index * font.size * TITLE_LINE_HEIGHT
         draw.text((MARGIN, baseline), line, TEXT_COLOR, font, anchor="ls")
 
 
-def draw_statistics(draw: ImageDraw.ImageDraw, card: PreviewCard, max_width: int) -> None:
+def draw_statistics(draw: ImageDraw.ImageDraw, card: PreviewCard) -> None:
     statistics = [text.format_distance(card), text.format_duration(card), text.format_ascent(card)]
     label_font = typography.load_display_font(26)
     for size in range(64, 20, -2):
@@ -77,7 +78,7 @@ def draw_statistics(draw: ImageDraw.ImageDraw, card: PreviewCard, max_width: int
             )
             for value, label in statistics
         ]
-        if sum(column_widths) + 2 * COLUMN_GAP <= max_width:
+        if sum(column_widths) + 2 * COLUMN_GAP <= TEXT_WIDTH:
             break
 
     x: float = MARGIN
@@ -94,8 +95,9 @@ def render_card_png(card: PreviewCard) -> bytes:
     subpaths = parse_route_path(card.route_svg_path)
     if subpaths:
         mask = render_route_mask(subpaths, ROUTE_WIDTH, ROUTE_HEIGHT)
-        image.paste(ACCENT_COLOR, (ROUTE_LEFT, ROUTE_TOP), mask)
-    text_width = ROUTE_LEFT - MARGIN - 24 if subpaths else CARD_WIDTH - 2 * MARGIN
+    else:
+        mask = render_play_symbol_mask(ROUTE_WIDTH, ROUTE_HEIGHT)
+    image.paste(ACCENT_COLOR, (ROUTE_LEFT, ROUTE_TOP), mask)
 
     draw = ImageDraw.Draw(image)
     heading, title = choose_heading_and_title(card)
@@ -103,8 +105,8 @@ def render_card_png(card: PreviewCard) -> bytes:
     typography.draw_tracked_text(
         draw, (MARGIN, HEADING_BASELINE), heading, heading_font, SPORT_COLORS[card.sport], 3
     )
-    draw_title(draw, title, text_width)
-    draw_statistics(draw, card, text_width)
+    draw_title(draw, title)
+    draw_statistics(draw, card)
     brand_font = typography.load_display_font(26)
     typography.draw_tracked_text(
         draw, (MARGIN, BRAND_BASELINE), "SAFELIGHT", brand_font, ACCENT_COLOR, 6

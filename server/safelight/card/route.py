@@ -7,6 +7,7 @@ Point = tuple[float, float]
 # Pillow does not antialias lines, so the route is drawn larger and then reduced.
 SUPERSAMPLING = 3
 LINE_WIDTH = 7
+PLAY_SYMBOL_RADIUS = 104
 
 
 def parse_route_path(route_svg_path: str) -> list[list[Point]]:
@@ -40,4 +41,15 @@ def render_route_mask(subpaths: list[list[Point]], width: int, height: int) -> I
         # Round joins and caps.
         for pixel in pixels:
             draw.circle(pixel, line_width // 2, fill=255)
+    return mask.reduce(SUPERSAMPLING)
+
+
+def render_play_symbol_mask(width: int, height: int) -> Image.Image:
+    """Return the alpha mask that takes the route's position on a card without one."""
+    mask = Image.new("L", (width * SUPERSAMPLING, height * SUPERSAMPLING))
+    center = (mask.width / 2, mask.height / 2)
+    radius = PLAY_SYMBOL_RADIUS * SUPERSAMPLING
+    draw = ImageDraw.Draw(mask)
+    draw.circle(center, radius, outline=255, width=LINE_WIDTH * SUPERSAMPLING)
+    draw.regular_polygon((center, radius * 0.45), n_sides=3, rotation=270, fill=255)
     return mask.reduce(SUPERSAMPLING)

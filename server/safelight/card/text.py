@@ -9,7 +9,6 @@ MISSING_VALUE = "\N{EN DASH}"
 SEPARATOR = " \N{MIDDLE DOT} "
 METERS_PER_DISTANCE_UNIT = {"km": 1000, "mi": 1609.344}
 METERS_PER_ELEVATION_UNIT = {"m": 1, "ft": 0.3048}
-SPORT_NAMES = {"run": "Run", "ride": "Ride", "hike": "Hike", "snow": "Snow day"}
 
 
 class Statistic(NamedTuple):
@@ -53,7 +52,7 @@ def format_date(card: PreviewCard) -> str:
 
 def format_title(card: PreviewCard) -> str:
     """Include the totals, because some messengers hide the description."""
-    parts = [card.place, SPORT_NAMES[card.sport]]
+    parts = [card.place, card.sport.title()]
     if card.distance_m is not None:
         parts.append(" ".join(format_distance(card)))
     parts.append(format_duration(card).value)
@@ -63,4 +62,4 @@ def format_title(card: PreviewCard) -> str:
 
 
 def format_description(card: PreviewCard) -> str:
-    return f"{SPORT_NAMES[card.sport]} on {format_date(card)}. Watch the story in your browser."
+    return f"{card.sport.title()}{SEPARATOR}{format_date(card)}. Watch the story in your browser."

@@ -51,6 +51,14 @@ class PreviewCard(ApiModel):
     )
     units: Units
 
+    @field_validator("date", mode="before")
+    @classmethod
+    def require_calendar_date(cls, value: object) -> object:
+        """Reject the timestamps that Pydantic would otherwise convert to a date."""
+        if not re.fullmatch(r"\d{4}-\d{2}-\d{2}", str(value)):
+            raise ValueError("date must have the format YYYY-MM-DD")
+        return value
+
     @field_validator("place")
     @classmethod
     def collapse_whitespace(cls, place: str) -> str:
