@@ -138,7 +138,7 @@ def compute_daylight_anomaly() -> Field:
         [[compute_daylight_hours(lat, (month + 0.5) / 12)] for lat in latitudes]
         for month in range(12)
     ]
-    return np.array(hours) / 24 - 0.5
+    return np.asarray(np.array(hours) / 24 - 0.5)
 
 
 def estimate_sky(
