@@ -1,4 +1,4 @@
-/** The server enforces the first three limits; the app applies them before it uploads. */
+/** The server enforces these three limits; the app applies them before it uploads. */
 export const MAX_SHARE_BYTES = 300_000_000;
 export const MAX_SHARE_OBJECT_COUNT = 2000;
 export const MAX_OBJECT_BYTES = 8 * 1024 * 1024;
