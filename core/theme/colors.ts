@@ -33,12 +33,20 @@ export const sportColors: Record<Sport, string> = {
 
 export const mapColors = {
   land: colors.background,
-  water: '#0F1C24',
+  urban: '#161412',
   green: '#151A13',
+  glacier: '#20262B',
+  water: '#0F1C24',
+  shoreline: '#1D323E',
+  waterway: '#172C38',
   buildings: '#211E1B',
+  trail: '#4D473D',
+  piste: '#2C4256',
+  lift: '#6B645A',
   minorRoad: '#3D3832',
   majorRoad: '#5A5248',
   label: '#9A9186',
+  townLabel: '#B5AD9F',
 } as const;
 
 /** Appends `opacity` (0..1) to a `#RRGGBB` color. */
