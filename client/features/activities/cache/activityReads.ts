@@ -4,6 +4,7 @@ import type { Activity, Sport, Timestamp } from '@core/activity/types';
 
 import { toActivity, type RouteStatus, type StoredActivity } from '../storedActivity';
 import { getActivityCache } from './ActivityCache';
+import { PENDING_CONDITION } from './schema';
 
 const PAGE_SIZE = 20;
 const NEWEST_FIRST = 'ORDER BY monthKey DESC, start DESC, id DESC';
@@ -117,10 +118,7 @@ export function listPendingReads(services: Services): Promise<PendingRead[]> {
     connection.getAllAsync<PendingRead>(
       `SELECT id, recordedTotalsJson IS NULL OR areTotalsProvisional AS needsTotals,
          duplicateGroupId IS NOT NULL AS hasDuplicate
-       FROM activities
-       WHERE needsTotals OR isRouteProvisional OR (routeStatus = 'unread'
-         AND (hasDuplicate OR recordedTotalsJson ->> 'distanceM' IS NULL))
-       ORDER BY start DESC`,
+       FROM activities WHERE ${PENDING_CONDITION} ORDER BY start DESC`,
       [],
     ),
   );

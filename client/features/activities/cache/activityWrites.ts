@@ -7,12 +7,17 @@ import { findDuplicateGroups, selectPreferred, type DuplicateCandidate } from '.
 import type { StoredActivity } from '../storedActivity';
 import { getActivityCache } from './ActivityCache';
 
-// Lists are bound as one JSON array, so that thousands of rows cost one native call.
+// Lists cross the native boundary as one JSON array, which is far faster than thousands of rows.
 
 export type ActivityRevision = Pick<StoredActivity, 'id' | 'revision' | 'start'>;
 
-export function selectRevisions(connection: SqlConnection): Promise<ActivityRevision[]> {
-  return connection.getAllAsync('SELECT id, revision, start FROM activities', []);
+export async function selectRevisions(connection: SqlConnection): Promise<ActivityRevision[]> {
+  const [{ json }] = await connection.getAllAsync<{ json: string }>(
+    `SELECT json_group_array(json_object('id', id, 'revision', revision, 'start', start)) AS json
+     FROM activities`,
+    [],
+  );
+  return JSON.parse(json);
 }
 
 /** Also deletes the routes and heart rates, but not the photo matches. */

@@ -1,6 +1,13 @@
 /** Increment on any change to the tables or to the data derived into them: the cache is rebuilt. */
 export const SCHEMA_VERSION = 1;
 
+/** True for an activity whose list row, or whose duplicate's, awaits a health store read. */
+export const PENDING_CONDITION = `
+  recordedTotalsJson IS NULL OR areTotalsProvisional OR isRouteProvisional OR (
+    routeStatus = 'unread'
+    AND (duplicateGroupId IS NOT NULL OR recordedTotalsJson ->> 'distanceM' IS NULL)
+  )`;
+
 export const SCHEMA_SQL = `
   CREATE TABLE activities (
     id TEXT PRIMARY KEY,
@@ -21,6 +28,7 @@ export const SCHEMA_SQL = `
   CREATE INDEX activitiesByMonth ON activities (monthKey, start, id) WHERE isListed = 1;
   CREATE INDEX activitiesBySport ON activities (sport, monthKey, start, id) WHERE isListed = 1;
   CREATE INDEX activitiesByGroup ON activities (duplicateGroupId) WHERE duplicateGroupId IS NOT NULL;
+  CREATE INDEX pendingActivities ON activities (start) WHERE ${PENDING_CONDITION};
 
   CREATE TABLE routes (
     activityId TEXT PRIMARY KEY,
