@@ -40,7 +40,7 @@ export interface Frame {
   altitudeM: number | null;
   heartRateBpm: number | null;
   titleOpacity: number;
-  /** Of the heading, the counters and the route, which appear as the title leaves. */
+  /** Of the heading and the counters, which appear as the title leaves. */
   overlayOpacity: number;
   /** Of the end card and the highlights. */
   summaryOpacity: number;

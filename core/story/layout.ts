@@ -30,6 +30,8 @@ export interface Viewport extends Size {
   stage: Rect;
   /** The part of `stage` that the end card leaves free. */
   summaryStage: Rect;
+  /** The space for pictures and their captions, if it differs from `stage`. */
+  mediaStage?: Rect;
   isMotionReduced: boolean;
 }
 
@@ -124,7 +126,12 @@ export function layoutStory(story: Story, map: StoryMap | null, viewport: Viewpo
   const cameraPath = planCameraPath(story, map, viewport);
   const { opening, samples, closing } = cameraPath;
   const closestScale = Math.max(closing.scale, ...samples.map(({ scale }) => scale));
-  const mediaArea = insetRect(viewport.stage, MEDIA_MARGIN, 0, CAPTION_HEIGHT);
+  const mediaArea = insetRect(
+    viewport.mediaStage ?? viewport.stage,
+    MEDIA_MARGIN,
+    0,
+    CAPTION_HEIGHT,
+  );
   const hasWideLayer = map !== null && !viewport.isMotionReduced;
   return {
     viewport,

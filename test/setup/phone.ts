@@ -8,6 +8,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-video', () => jest.requireActual('../mockExpoVideo'));
+
 jest.mock('expo-localization', () => {
   const locales = [{ languageTag: 'en-GB', regionCode: 'IE' }];
   const calendars = [{ firstWeekday: 2 }];
