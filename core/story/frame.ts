@@ -109,7 +109,6 @@ export function computeFrame(story: Story, requestedPositionS: number): Frame {
     story.keyframes,
     progress,
   );
-  const hasDistance = activity.distanceM !== null;
   return {
     positionS,
     phase: getPhase(story, positionS, isInSegment),
@@ -119,8 +118,8 @@ export function computeFrame(story: Story, requestedPositionS: number): Frame {
     segmentIndex,
     segmentTimeS: isInSegment ? positionS - segments[segmentIndex].startS : 0,
     timerS: progress * activity.durationS,
-    distanceM: hasDistance ? distanceM : null,
-    speedMps: hasDistance && movingDurationS > 0 ? distanceM / movingDurationS : null,
+    distanceM: activity.distanceM === null ? null : distanceM,
+    speedMps: distanceM > 0 && movingDurationS > 0 ? distanceM / movingDurationS : null,
     altitudeM: sampleSeries(story.altitudesM, progress),
     heartRateBpm: sampleSeries(story.heartRatesBpm, progress),
     titleOpacity: 1 - smoothstep(positionS, -1.3, -0.8),

@@ -44,7 +44,7 @@ export function describeCounters(story: Story, frame: Frame, formatter: Formatte
     time,
     {
       kind: isPaceSport(sport) ? 'pace' : 'speed',
-      quantity: formatter.formatPace(sport, frame.speedMps || null),
+      quantity: formatter.formatPace(sport, frame.speedMps),
     },
   ];
 }
