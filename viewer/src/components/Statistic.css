@@ -1,0 +1,7 @@
+.statistic {
+  white-space: nowrap;
+}
+
+.statistic-unit {
+  margin-left: 3px;
+}
