@@ -6,6 +6,7 @@ import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { colors } from './core/theme/colors';
 import { version } from './package.json';
+import { withHealthConnectRationale } from './plugins/withHealthConnectRationale';
 
 const APP_ID = 'app.safelight.stories';
 
@@ -44,7 +45,7 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
   const getBrandImage = (name: string): string =>
     path.relative(projectRoot, path.join(__dirname, 'assets', 'brand', `${name}.png`));
 
-  return {
+  return withHealthConnectRationale({
     name: 'Safelight',
     slug: 'safelight',
     version,
@@ -103,7 +104,6 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
           NSHealthUpdateUsageDescription: 'Safelight never writes anything to Health.',
         },
       ],
-      'react-native-health-connect',
       [
         'expo-media-library',
         {
@@ -117,5 +117,5 @@ export default function createConfig({ projectRoot }: ConfigContext): ExpoConfig
       ],
       ['expo-secure-store', { faceIDPermission: false }],
     ],
-  };
+  });
 }

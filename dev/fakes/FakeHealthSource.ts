@@ -1,4 +1,5 @@
 import {
+  EMPTY_TOTALS,
   HealthQuotaError,
   type HealthAccess,
   type HealthSource,
@@ -74,7 +75,7 @@ export class FakeHealthSource implements HealthSource {
 
   async getTotals({ id }: WorkoutReference): Promise<ActivityTotals> {
     const workout = await this.readWorkout(id);
-    return workout?.totals ?? { distanceM: null, ascentM: null, avgHrBpm: null, maxHrBpm: null };
+    return workout?.totals ?? EMPTY_TOTALS;
   }
 
   async getRoute(

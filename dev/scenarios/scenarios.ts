@@ -56,7 +56,7 @@ export const scenarios: Record<string, Scenario> = {
     group: 'Health',
     title: 'Health Connect not installed',
     description: 'Android 13 or earlier without the Health Connect app.',
-    health: { storeName: 'healthConnect', access: 'notInstalled' },
+    health: { storeName: 'healthConnect', access: 'updateRequired' },
   },
   'health-unsupported': {
     group: 'Health',

@@ -11,7 +11,7 @@ export interface FileStore {
   openBundledAsset(assetModule: number): Promise<RandomAccessFile>;
   /** Returns the URI of the new file. */
   writeTemporaryFile(fileName: string, bytes: Uint8Array): Promise<string>;
-  /** Deletes staged files, exported clips, resized photos, posters and picked documents. */
+  /** Deletes staged files, exported clips, resized photos and picked documents. */
   clearTemporaryFiles(): Promise<void>;
   /** Moves a file into persistent storage without reading it into memory. */
   persistFile(sourceUri: string, fileName: string): Promise<void>;

@@ -31,6 +31,7 @@ export interface Workout extends TimeRange {
   totals: ActivityTotals | null;
   placeName: string | null;
   recordedWeather: RecordedWeather | null;
+  /** The recording app or device; on Android, a package name. */
   sourceName: string;
 }
 
@@ -40,11 +41,24 @@ export interface WorkoutListing {
   completeSince: Timestamp | null;
 }
 
-export type WorkoutReference = Pick<Workout, 'id' | 'sport' | 'start' | 'end'>;
+export type WorkoutReference = Pick<Workout, 'id' | 'sport' | 'start' | 'end' | 'sourceName'>;
 
 /** `points` is in time order, unfiltered, and empty for a workout with no route. */
 export type RouteResult =
   { status: 'loaded'; points: RoutePoint[] } | { status: 'consentRequired' };
+
+/** The store cannot be read at present, as on a locked iPhone. No workout is known to be gone. */
+export const UNREACHABLE_LISTING: WorkoutListing = { workouts: [], completeSince: Infinity };
+
+/** The store is not accessible, so no workout may be kept. */
+export const EMPTY_LISTING: WorkoutListing = { workouts: [], completeSince: null };
+
+export const EMPTY_TOTALS: ActivityTotals = {
+  distanceM: null,
+  ascentM: null,
+  avgHrBpm: null,
+  maxHrBpm: null,
+};
 
 /** The store's read quota is exhausted; the same call succeeds later. */
 export class HealthQuotaError extends Error {

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createDeviceServices } from '@/platform/createDeviceServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) throw new Error("EXPO_PUBLIC_API_URL must be set to the server's address");
+
+const services = createDeviceServices(apiUrl);
+
+registerRootComponent(() => createElement(App, { services }));
