@@ -1,6 +1,6 @@
 import { defineSingleton } from '@/platform/Services';
 
-/** `summaries`: list data changed. `routes`: a route differs from an earlier read. */
+/** `summaries`: list data changed. `routes`: a route that rows may lack arrived. */
 export type ActivityChange = 'summaries' | 'routes';
 
 type ChangeListener = (change: ActivityChange) => Promise<void>;

@@ -3,6 +3,7 @@ import type { Activity, HrSample, RoutePoint } from '@core/activity/types';
 import { cleanHeartRate, resolveTotals } from '@core/route/totals';
 import type { StoryActivity } from '@core/story/input';
 
+import { getActivityEvents } from './activityEvents';
 import { readHeartRate, readRoute, saveHeartRate } from './cache/sampleStore';
 import { importTotals } from './importPendingRead';
 import { isSeriesProvisional } from './lateSync';
@@ -63,6 +64,10 @@ export async function loadActivityDetails(
   const cached = await requireActivity(services, activityId);
   if (cached.recordedTotals === null) await importTotals(services, activityId);
   const stored = await syncStoryRoute(services, cached, requestConsent);
+  if (cached.routeStatus === 'unread' && stored.routeStatus === 'loaded') {
+    // The row has no outline if its own read of the route failed.
+    await getActivityEvents(services).emit('routes');
+  }
   const [route, heartRate] = await Promise.all([
     readRoute(services, activityId),
     loadHeartRate(services, stored),

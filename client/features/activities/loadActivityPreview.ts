@@ -30,7 +30,7 @@ async function syncPreviewRoute(services: Services, activityId: string): Promise
     });
   } catch (error) {
     const activity = await findStoredActivity(services, activityId);
-    if (activity === null) throw new ActivityNotFoundError(activityId);
+    if (activity === null || error instanceof ActivityNotFoundError) throw error;
     console.warn(`Previewing the workout with id=${activityId} without its route`, error);
     return activity;
   }

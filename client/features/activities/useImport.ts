@@ -1,4 +1,9 @@
-import { focusManager, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
 
 import { photoKeys } from '@/features/photos/queries';
@@ -13,19 +18,17 @@ const QUOTA_RETRY_DELAY_MS = 2 * 60_000;
 const LIBRARY_DEBOUNCE_MS = 300;
 
 /**
- * A fetch in flight may have read the cache before the change. It is awaited and repeated, not
+ * A fetch in flight may have read its data before the change. It is awaited and repeated, not
  * canceled, so that a page which the list is waiting for still arrives.
  */
-async function refetchLists(queryClient: QueryClient): Promise<void> {
-  const filters = { queryKey: activityKeys.all };
-  if (queryClient.isFetching(filters) > 0) {
-    await queryClient.invalidateQueries(filters, { cancelRefetch: false });
-  }
-  await queryClient.invalidateQueries(filters);
+async function invalidateAfterFetches(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await queryClient.invalidateQueries({ queryKey });
 }
 
+/** Not awaited: a preview that is being fetched can itself be the source of the change. */
 function invalidatePhotos(queryClient: QueryClient): void {
-  void queryClient.invalidateQueries({ queryKey: photoKeys.all });
+  void invalidateAfterFetches(queryClient, photoKeys.all);
 }
 
 export function useImportStatus(): ImportStatus {
@@ -50,7 +53,7 @@ function useCacheInvalidation(): void {
     () =>
       getActivityEvents(services).subscribe(async (change) => {
         if (change === 'routes') invalidatePhotos(queryClient);
-        await refetchLists(queryClient);
+        await invalidateAfterFetches(queryClient, activityKeys.all);
       }),
     [services, queryClient],
   );

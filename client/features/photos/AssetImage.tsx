@@ -53,7 +53,6 @@ export function AssetImage({
       {reason !== null && <AssetPlaceholder reason={reason} />}
       {!isMissing && !hasFailed && (
         <Image
-          testID={`asset-image-${assetId}`}
           accessibilityLabel=""
           source={{ uri: photos.getImageUri(assetId) }}
           recyclingKey={assetId}
