@@ -6,6 +6,7 @@ import { z } from 'zod/mini';
 
 import { HEADER_BYTES, parseArchiveHeader } from './archiveHeader';
 import { MapArchiveError } from './errors';
+import type { GeoBounds } from './geoBounds';
 
 /** Limits one tile, directory or metadata block, whatever length a damaged file declares. */
 const MAX_BLOCK_BYTES = 16 * 1024 * 1024;
@@ -19,14 +20,6 @@ export interface TileAddress {
   zoom: number;
   column: number;
   row: number;
-}
-
-/** In degrees. `east` exceeds 180 when the area crosses the antimeridian. */
-export interface GeoBounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
 }
 
 export interface MapArchive {

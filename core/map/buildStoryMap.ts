@@ -2,15 +2,13 @@ import { computeBounds } from '@core/geo/bounds';
 import { computeCenter, createProjection } from '@core/geo/projection';
 import type { LatLon, Point } from '@core/geo/types';
 
-import { decodeArchiveData, type MapArchive } from './archive';
-import { type LabelCandidate, readLabelCandidates, selectLabels } from './labelCandidates';
-import { getOmittedStreetKinds, getOmittedWorldKinds } from './levelOfDetail';
-import { appendPatchPaths } from './patchPaths';
-import { containsPoint, getLongerSide } from './rectangles';
+import type { MapArchive } from './archive';
+import { type BuiltView, buildView } from './buildView';
+import { containsPoint } from './rectangles';
 import { createTileGrid, type TileGrid } from './tileGrid';
-import { cacheTiles, collectPatches, type MapArchives } from './tilePatches';
-import type { MapView, StoryMap } from './types';
-import { frameRouteView, frameWideView, type ViewFrame } from './viewFrames';
+import { cacheTiles, type MapArchives } from './tilePatches';
+import type { StoryMap } from './types';
+import { frameRouteView, frameWideView } from './viewFrames';
 
 const STREET_ATTRIBUTION = '© OpenStreetMap contributors';
 const WORLD_ATTRIBUTION = 'GSHHG · Natural Earth · GeoNames';
@@ -41,40 +39,11 @@ function sortByCoverage(
     .map(({ archive }) => archive);
 }
 
-async function buildView(
-  grid: TileGrid,
-  archives: MapArchives,
-  { minTileSizeM, ...frame }: ViewFrame,
-): Promise<{ view: MapView; attributions: string[] }> {
-  const { focus, bounds, pathUnitM } = frame;
-  const focusSideM = getLongerSide(focus);
-  const patches = await collectPatches(grid, archives, bounds, grid.getZoom(minTileSizeM));
-  const { streetPatches, worldPatches, worldLabelPatches } = patches;
-
-  const paths: MapView['paths'] = {};
-  const candidates: LabelCandidate[] = [];
-  const patchGroups = [
-    { group: streetPatches, omittedKinds: getOmittedStreetKinds(focusSideM) },
-    { group: worldPatches, omittedKinds: getOmittedWorldKinds(focusSideM) },
-  ];
-  for (const { group, omittedKinds } of patchGroups) {
-    for (const patch of group) {
-      await decodeArchiveData(patch.archive.id, () => {
-        appendPatchPaths(paths, patch, { pathUnitM, omittedKinds });
-        candidates.push(...readLabelCandidates(patch));
-      });
-    }
-  }
-  candidates.push(...worldLabelPatches.flatMap(readLabelCandidates));
-
-  const hasWorldData = worldPatches.length + worldLabelPatches.length > 0;
-  return {
-    view: { ...frame, paths, labels: selectLabels(candidates, focus) },
-    attributions: [
-      ...(streetPatches.length > 0 ? [STREET_ATTRIBUTION] : []),
-      ...(hasWorldData ? [WORLD_ATTRIBUTION] : []),
-    ],
-  };
+function getAttribution(views: readonly BuiltView[]): string {
+  return [
+    ...(views.some((view) => view.hasStreetData) ? [STREET_ATTRIBUTION] : []),
+    ...(views.some((view) => view.hasWorldData) ? [WORLD_ATTRIBUTION] : []),
+  ].join(' · ');
 }
 
 /**
@@ -98,14 +67,11 @@ export async function buildStoryMap(
 
   const close = await buildView(grid, sortedArchives, frameRouteView(routeBounds));
   const wide = await buildView(grid, sortedArchives, frameWideView(routeBounds, hasStreetDetail));
-  const attributions = [STREET_ATTRIBUTION, WORLD_ATTRIBUTION].filter((attribution) =>
-    [...close.attributions, ...wide.attributions].includes(attribution),
-  );
   return {
     origin: projection.origin,
     wideView: wide.view,
     routeView: close.view,
     hasStreetDetail,
-    attribution: attributions.join(' · '),
+    attribution: getAttribution([close, wide]),
   };
 }

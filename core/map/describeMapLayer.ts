@@ -13,7 +13,7 @@ import {
 } from './paints';
 import { type Coordinate, encodeSubpath } from './pathData';
 import { getLongerSide } from './rectangles';
-import type { MapView, StoryMap } from './types';
+import type { MapContext, MapView } from './types';
 
 export interface MapLayerOptions {
   /** The area to draw, in meters. */
@@ -74,7 +74,7 @@ function toAttributes(
 
 /** Returns what stands in for streets: the graticule and the athlete's other routes. */
 function listStreetSubstitutes(
-  { origin }: StoryMap,
+  { origin }: MapContext,
   { focus, pathUnitM }: MapView,
   { bounds, nearbyRoutes = [] }: MapLayerOptions,
 ): PaintedPath[] {
@@ -94,7 +94,7 @@ function listStreetSubstitutes(
 
 /** Returns the static drawing of one view of `map`, without its labels. */
 export function describeMapLayer(
-  map: StoryMap,
+  map: MapContext,
   view: MapView,
   options: MapLayerOptions,
 ): MapLayerDrawing {

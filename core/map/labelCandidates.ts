@@ -9,6 +9,8 @@ import type { MapLabel } from './types';
 const MAX_CANDIDATE_COUNT = 120;
 const MAX_TEXT_LENGTH = 32;
 const MIN_TOWN_POPULATION = 20_000;
+/** Only the leading candidates keep the prominent style of a town. */
+const MAX_TOWN_RANK = 5;
 /** Stands in for a missing `population`, by `kind_detail`. */
 const DEFAULT_POPULATIONS = new Map<unknown, number>([
   ['city', 100_000],
@@ -74,5 +76,7 @@ export function selectLabels(candidates: readonly LabelCandidate[], focus: Bound
   return [...scoredLabels.values()]
     .sort((first, second) => second.score - first.score)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ label }) => label);
+    .map(({ label }, rank) =>
+      label.kind === 'town' && rank >= MAX_TOWN_RANK ? { ...label, kind: 'locality' } : label,
+    );
 }

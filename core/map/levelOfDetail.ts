@@ -2,7 +2,7 @@ import { MAP_PATH_KINDS, type MapPathKind } from './types';
 
 /** Above this size of the focus, a path is too dense to read. */
 const MAX_FOCUS_SIDES_M: Partial<Record<MapPathKind, number>> = {
-  buildings: 3000,
+  buildings: 2600,
   streams: 12_000,
   trails: 12_000,
   pistes: 25_000,

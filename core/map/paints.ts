@@ -42,8 +42,8 @@ export const PATH_PAINTS: readonly (Paint & { kind: MapPathKind })[] = [
     dashPattern: [2.5, 3],
   },
   { kind: 'minorRoads', stroke: mapColors.minorRoad, widthRange: [0.7, 6], widthM: 4.5 },
-  { kind: 'majorRoads', stroke: mapColors.majorRoad, widthRange: [1.1, 8], widthM: 7 },
-  { kind: 'highways', stroke: mapColors.majorRoad, widthRange: [1.7, 10], widthM: 10 },
+  { kind: 'majorRoads', stroke: mapColors.majorRoad, widthRange: [0.9, 8], widthM: 7 },
+  { kind: 'highways', stroke: mapColors.majorRoad, widthRange: [1.3, 10], widthM: 10 },
   { kind: 'lifts', stroke: mapColors.lift, widthRange: [1, 1] },
 ];
 

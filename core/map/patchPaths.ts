@@ -15,7 +15,7 @@ const SIMPLIFICATION_TOLERANCE = 1.5;
 /** Fills reach this many path units past their patch, so that no seam opens between two patches. */
 const FILL_OVERLAP = 2;
 /** Smaller rings, in path units, are less than a point wide on screen. */
-const MIN_RING_SIZE = 6;
+const MIN_RING_SIZE = 7;
 const MAX_UNSIMPLIFIED_POINT_COUNT = 5;
 
 export interface PathOptions {

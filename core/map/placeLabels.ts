@@ -38,6 +38,12 @@ const NAME_DISPLACEMENTS: Coordinate[] = [
   [-0.6, -1],
   [0.6, 1],
   [-0.6, 1],
+  [0, -2],
+  [0, 2],
+  [0.6, -2],
+  [-0.6, -2],
+  [0.6, 2],
+  [-0.6, 2],
 ];
 /** Above and to the right of the crossing of two lines. */
 const COORDINATE_DISPLACEMENTS: Coordinate[] = [[0.5, -0.5]];

@@ -2,7 +2,8 @@ import { wrapLongitude } from '@core/geo/distance';
 import type { Projection } from '@core/geo/projection';
 import type { Bounds } from '@core/geo/types';
 
-import type { GeoBounds, TileAddress } from './archive';
+import type { TileAddress } from './archive';
+import type { GeoBounds } from './geoBounds';
 import { isOverlapping } from './rectangles';
 
 export interface GridTile {

@@ -8,6 +8,8 @@ import type { TileGrid } from './tileGrid';
 
 /** Enlarged from below this zoom, a street map shows less than the world base does. */
 const MIN_FALLBACK_ZOOM = 10;
+/** A region that fills so few tiles of the next zoom is read there, for its extra detail. */
+const MAX_FINER_TILE_COUNT = 12;
 
 /** The part of one tile that a view draws. */
 export interface TilePatch {
@@ -78,9 +80,12 @@ export async function collectPatches(
   const overlayAreas: Bounds[] = [];
   let openAreas = [bounds];
 
-  const fillFromOverlay = async (archive: MapArchive, archiveZoom: number): Promise<void> => {
+  const fillFromOverlay = async (archive: MapArchive): Promise<void> => {
     const coverage = grid.projectBounds(archive.bounds);
     const areas = openAreas.map((area) => intersectBounds(area, coverage)).filter(hasArea);
+    const finerTiles = areas.flatMap((area) => grid.listTiles(zoom + 1, area));
+    const extraZoom = finerTiles.length <= MAX_FINER_TILE_COUNT ? 1 : 0;
+    const archiveZoom = Math.min(zoom + extraZoom, archive.maxZoom);
     streetPatches.push(...(await readPatches(grid, archive, archiveZoom, areas)).patches);
     overlayAreas.push(...areas);
     openAreas = openAreas.flatMap((area) => subtractBounds(area, coverage));
@@ -94,8 +99,8 @@ export async function collectPatches(
 
   const usableMaps = streetMaps.filter(({ minZoom }) => minZoom <= zoom);
   for (const archive of usableMaps) {
-    const fill = archive.isOverlay ? fillFromOverlay : fillFromTiles;
-    await fill(archive, Math.min(zoom, archive.maxZoom));
+    if (archive.isOverlay) await fillFromOverlay(archive);
+    else await fillFromTiles(archive, Math.min(zoom, archive.maxZoom));
   }
   for (let fallbackZoom = zoom - 1; fallbackZoom >= MIN_FALLBACK_ZOOM; fallbackZoom--) {
     for (const archive of usableMaps) {

@@ -47,3 +47,6 @@ export interface StoryMap {
   hasStreetDetail: boolean;
   attribution: string;
 }
+
+/** What drawing a view needs to know about its map. */
+export type MapContext = Pick<StoryMap, 'origin' | 'hasStreetDetail'>;

@@ -1,18 +1,13 @@
-import { wrapLongitude } from '@core/geo/distance';
 import { createProjection } from '@core/geo/projection';
-import type { LatLon } from '@core/geo/types';
 
-import type { GeoBounds, MapArchive } from './archive';
+import type { MapArchive } from './archive';
 import { MapArchiveError } from './errors';
+import { getGeoCenter } from './geoBounds';
 import { createBounds } from './rectangles';
 import { createTileGrid } from './tileGrid';
 
 /** The Protomaps schema has residential streets from this zoom. */
 const MIN_STREET_ZOOM = 12;
-
-export function getGeoCenter({ west, south, east, north }: GeoBounds): LatLon {
-  return { lat: (south + north) / 2, lon: wrapLongitude((west + east) / 2) };
-}
 
 /** Throws MapArchiveError unless `archive` reaches street level and its central tiles decode. */
 export async function verifyStreetMap(archive: MapArchive): Promise<void> {

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { describeMapLayer, type MapLayerOptions } from '@core/map/describeMapLayer';
-import type { MapView, StoryMap } from '@core/map/types';
+import type { MapContext, MapView } from '@core/map/types';
 
 interface MapLayerProps extends MapLayerOptions {
-  map: StoryMap;
+  map: MapContext;
   view: MapView;
 }
 

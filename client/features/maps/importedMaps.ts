@@ -1,8 +1,7 @@
-import { openMapArchive } from '@core/map/archive';
-import { verifyStreetMap } from '@core/map/verifyStreetMap';
-
 import type { PickedDocument } from '@/platform/documents/DocumentPicker';
 import type { Services } from '@/platform/Services';
+import { openMapArchive } from '@core/map/archive';
+import { verifyStreetMap } from '@core/map/verifyStreetMap';
 
 import {
   getDamagedMapIds,

@@ -1,7 +1,6 @@
-import { REGION_ARCHIVES } from '@assets/maps/archives';
-import type { GeoBounds } from '@core/map/archive';
-
 import type { Services } from '@/platform/Services';
+import { REGION_ARCHIVES } from '@assets/maps/archives';
+import type { GeoBounds } from '@core/map/geoBounds';
 
 import { listImportedMaps } from './importedMapStore';
 import { withMapArchives } from './withMapArchives';

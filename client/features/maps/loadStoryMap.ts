@@ -1,8 +1,7 @@
+import type { Services } from '@/platform/Services';
 import type { LatLon } from '@core/geo/types';
 import { buildStoryMap } from '@core/map/buildStoryMap';
 import type { StoryMap } from '@core/map/types';
-
-import type { Services } from '@/platform/Services';
 
 import { withMapArchives } from './withMapArchives';
 

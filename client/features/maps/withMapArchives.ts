@@ -1,10 +1,9 @@
+import type { RandomAccessFile } from '@/platform/files/FileStore';
+import type { Services } from '@/platform/Services';
 import { REGION_ARCHIVES, WORLD_ARCHIVE } from '@assets/maps/archives';
 import { type MapArchive, openMapArchive } from '@core/map/archive';
 import { MapArchiveError } from '@core/map/errors';
 import type { MapArchives } from '@core/map/tilePatches';
-
-import type { RandomAccessFile } from '@/platform/files/FileStore';
-import type { Services } from '@/platform/Services';
 
 import { getDamagedMapIds, getMapUri, listImportedMaps } from './importedMapStore';
 
