@@ -9,7 +9,6 @@ from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
 from safelight.app import create_api, create_app
-from safelight.database import migrate_database
 from safelight.logs import configure_logging
 from safelight.services import Services
 from safelight.settings import DatabaseSettings, Settings
@@ -57,6 +56,9 @@ def serve_api() -> None:
 @cli.command("migrate")
 def apply_migrations() -> None:
     """Upgrade the database at DATABASE_URL to the latest revision."""
+    # Imported here to keep Alembic's 10 MiB out of a serving process.
+    from safelight.migrate import migrate_database
+
     try:
         migrate_database(load_settings(DatabaseSettings).database_url)
     except OperationalError as error:

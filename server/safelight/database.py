@@ -1,10 +1,9 @@
-from alembic import command
-from alembic.config import Config
-from sqlalchemy import URL, make_url
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
-from sqlalchemy.orm import DeclarativeBase
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 
-from safelight.settings import SERVER_DIRECTORY
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_S = 5
@@ -19,8 +18,10 @@ def parse_database_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str) -> AsyncEngine:
+    """Return an engine that commits each statement, which saves BEGIN and COMMIT round trips."""
     return create_async_engine(
         parse_database_url(database_url),
+        isolation_level="AUTOCOMMIT",
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_pre_ping=True,
@@ -29,9 +30,10 @@ def create_database_engine(database_url: str) -> AsyncEngine:
     )
 
 
-def create_alembic_config(database_url: str) -> Config:
-    return Config(SERVER_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-
-
-def migrate_database(database_url: str) -> None:
-    command.upgrade(create_alembic_config(database_url), "head")
+@asynccontextmanager
+async def begin_transaction(engine: AsyncEngine) -> AsyncIterator[AsyncConnection]:
+    """Yield a connection that holds its row locks until the context exits."""
+    async with engine.connect() as connection:
+        await connection.execution_options(isolation_level="READ COMMITTED")
+        async with connection.begin():
+            yield connection

@@ -8,7 +8,7 @@ import pytest
 from httpx2 import ASGITransport, AsyncClient
 
 from safelight.app import create_app
-from safelight.database import migrate_database
+from safelight.migrate import migrate_database
 from safelight.services import Services
 from safelight.settings import Settings
 from tests.support.api import ShareApi

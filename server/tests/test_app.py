@@ -4,7 +4,7 @@ import pytest
 from alembic import command
 from sqlalchemy import text
 
-from safelight.database import create_alembic_config
+from safelight.migrate import create_alembic_config
 from safelight.settings import Settings
 from tests.support.database import create_temporary_database
 

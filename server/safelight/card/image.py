@@ -40,7 +40,8 @@ LABEL_TRACKING = 2
 
 @cache
 def render_background() -> Image.Image:
-    y, x = np.ogrid[:CARD_HEIGHT, :CARD_WIDTH]
+    x = np.arange(CARD_WIDTH, dtype=np.float32)
+    y = np.arange(CARD_HEIGHT, dtype=np.float32)[:, np.newaxis]
     distance = np.hypot(x - (ROUTE_LEFT + ROUTE_WIDTH / 2), y - CARD_HEIGHT / 2)
     opacity = GLOW_OPACITY * np.clip(1 - distance / GLOW_RADIUS, 0, 1)
     image = Image.new("RGB", (CARD_WIDTH, CARD_HEIGHT), BACKGROUND_COLOR)

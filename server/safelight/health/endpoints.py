@@ -24,7 +24,7 @@ class Health(ApiModel):
 
 async def check_database(engine: AsyncEngine) -> None:
     """Query the shares table, so that an unmigrated database is unhealthy."""
-    async with engine.begin() as connection:
+    async with engine.connect() as connection:
         await repository.find_state(connection, generate_id())
 
 

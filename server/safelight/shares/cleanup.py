@@ -4,6 +4,7 @@ from datetime import UTC, datetime, timedelta
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from safelight.database import begin_transaction
 from safelight.shares import repository
 from safelight.storage.interface import ObjectStorage
 
@@ -17,12 +18,12 @@ async def delete_expired_shares(engine: AsyncEngine, storage: ObjectStorage) -> 
 
     Several processes may run this at once: each skips the rows that another has locked.
     """
-    async with engine.begin() as connection:
+    async with engine.connect() as connection:
         share_ids = await repository.list_deletable_ids(connection)
     deleted_count = 0
     for share_id in share_ids:
         try:
-            async with engine.begin() as connection:
+            async with begin_transaction(engine) as connection:
                 if await repository.lock_deletable_share(connection, share_id):
                     await storage.delete_objects(share_id)
                     await repository.delete_share(connection, share_id)

@@ -69,9 +69,12 @@ async def upload_object(
     services: ServicesDependency,
 ) -> None:
     """Add one encrypted object to a draft."""
-    await services.shares.authenticate_owner(share_id, owner_secret)
-    chunks = read_file_field(request, services.settings.upload_idle_timeout_s)
-    await services.uploads.store_object(share_id, object_id, get_content_length(request), chunks)
+    state = await services.shares.authenticate_owner(share_id, owner_secret)
+    services.uploads.check_content_length(state, get_content_length(request))
+    content = read_file_field(request, services.settings.upload_idle_timeout_s)
+    with services.transfer_budget.count_transfer():
+        chunks = services.transfer_budget.merge_chunks(content)
+        await services.uploads.store_object(share_id, object_id, chunks)
 
 
 @router.put(
@@ -133,7 +136,7 @@ async def revoke_share(
 )
 async def get_manifest(share_id: ShareIdPath, services: ServicesDependency) -> Response:
     """Return the encrypted manifest. Only this route counts a view."""
-    return ObjectResponse(await services.shares.open_manifest(share_id))
+    return ObjectResponse(await services.shares.open_manifest(share_id), services.transfer_budget)
 
 
 @router.get(
@@ -145,4 +148,5 @@ async def get_object(
     share_id: ShareIdPath, object_id: ObjectIdPath, services: ServicesDependency
 ) -> Response:
     """Return one encrypted object."""
-    return ObjectResponse(await services.shares.open_object(share_id, object_id))
+    stored_object = await services.shares.open_object(share_id, object_id)
+    return ObjectResponse(stored_object, services.transfer_budget)

@@ -19,7 +19,7 @@ class Share(Base):
     media_object_ids: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
     preview_card: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 
-    # The quota that stored objects and uploads in progress occupy.
+    # The total size and the count of the published objects.
     reserved_bytes: Mapped[int] = mapped_column(BigInteger, default=0)
     reserved_objects: Mapped[int] = mapped_column(default=0)
 

@@ -78,12 +78,17 @@ def get_content_length(request: Request) -> int:
     return int(request.headers["content-length"])
 
 
+async def read_chunk(body: AsyncIterator[bytes], timeout_s: float) -> bytes:
+    async with asyncio.timeout(timeout_s):
+        return await anext(body)
+
+
 async def read_file_field(request: Request, idle_timeout_s: float) -> AsyncIterator[bytes]:
     """Yield the content of the field `file`. The body is not read before the first iteration."""
     body = request.stream()
     try:
         parser = FileFieldParser(request.headers.get("content-type"))
-        while chunk := await asyncio.wait_for(anext(body), idle_timeout_s):
+        while chunk := await read_chunk(body, idle_timeout_s):
             yield parser.parse_chunk(chunk)
         parser.require_complete_body()
     except FormParserError as error:

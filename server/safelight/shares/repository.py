@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import NamedTuple
 
-from sqlalchemy import and_, any_, delete, func, insert, or_, select, update
+from sqlalchemy import Text, and_, any_, bindparam, delete, func, insert, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from safelight.shares.models import Share
@@ -20,6 +20,36 @@ IS_VIEWABLE = and_(IS_LIVE, IS_FINALIZED)
 IS_WRITABLE = and_(IS_LIVE, ~IS_FINALIZED)
 IS_DELETABLE = or_(~IS_LIVE, and_(~IS_FINALIZED, Share.created_at < func.now() - DRAFT_LIFETIME))
 
+# These statements run for every object, so they are built once.
+SELECT_STATE = select(
+    Share.owner_secret_hash,
+    IS_LIVE,
+    IS_FINALIZED,
+    Share.reserved_bytes,
+    Share.reserved_objects,
+    Share.view_count,
+    Share.expires_at,
+).where(Share.id == bindparam("share_id"))
+SELECT_IS_LISTED = select(
+    or_(
+        Share.manifest_object_id == bindparam("object_id"),
+        bindparam("object_id", type_=Text) == any_(Share.media_object_ids),
+    )
+).where(Share.id == bindparam("share_id"), IS_VIEWABLE)
+RESERVE_QUOTA = (
+    update(Share)
+    .where(
+        Share.id == bindparam("share_id"),
+        IS_WRITABLE,
+        Share.reserved_bytes + bindparam("size_bytes") <= bindparam("max_bytes"),
+        Share.reserved_objects < bindparam("max_objects"),
+    )
+    .values(
+        reserved_bytes=Share.reserved_bytes + bindparam("size_bytes"),
+        reserved_objects=Share.reserved_objects + 1,
+    )
+)
+
 
 class ShareState(NamedTuple):
     owner_secret_hash: str
@@ -34,11 +64,6 @@ class ShareState(NamedTuple):
 class SharePreview(NamedTuple):
     card: PreviewCard | None
     expires_at: datetime
-
-
-class Quota(NamedTuple):
-    byte_count: int
-    object_count: int
 
 
 async def insert_share(
@@ -59,17 +84,7 @@ async def insert_share(
 
 
 async def find_state(connection: AsyncConnection, share_id: str) -> ShareState | None:
-    result = await connection.execute(
-        select(
-            Share.owner_secret_hash,
-            IS_LIVE,
-            IS_FINALIZED,
-            Share.reserved_bytes,
-            Share.reserved_objects,
-            Share.view_count,
-            Share.expires_at,
-        ).where(Share.id == share_id)
-    )
+    result = await connection.execute(SELECT_STATE, {"share_id": share_id})
     row = result.one_or_none()
     return ShareState(*row) if row else None
 
@@ -101,10 +116,8 @@ async def contains_object(
     connection: AsyncConnection, share_id: str, object_id: str
 ) -> bool | None:
     """Return whether the share lists `object_id`, or None unless the share is viewable."""
-    is_listed = or_(
-        Share.manifest_object_id == object_id, any_(Share.media_object_ids) == object_id
-    )
-    return await connection.scalar(select(is_listed).where(Share.id == share_id, IS_VIEWABLE))
+    parameters = {"share_id": share_id, "object_id": object_id}
+    return await connection.scalar(SELECT_IS_LISTED, parameters)
 
 
 async def count_view(connection: AsyncConnection, share_id: str) -> str | None:
@@ -118,36 +131,20 @@ async def count_view(connection: AsyncConnection, share_id: str) -> str | None:
 
 
 async def reserve_quota(
-    connection: AsyncConnection, share_id: str, requested: Quota, limit: Quota
+    connection: AsyncConnection, share_id: str, *, size_bytes: int, max_bytes: int, max_objects: int
 ) -> bool:
-    """Add `requested` to a writable share if it stays within `limit`, and lock the row.
+    """Count one more object if the share is writable and stays within its limits.
 
-    The check and the write are one statement, so concurrent uploads cannot exceed `limit`.
+    The check and the write are one statement, so concurrent uploads cannot exceed a limit.
     """
-    reserved_bytes = Share.reserved_bytes + requested.byte_count
-    reserved_objects = Share.reserved_objects + requested.object_count
-    result = await connection.execute(
-        update(Share)
-        .where(
-            Share.id == share_id,
-            IS_WRITABLE,
-            reserved_bytes <= limit.byte_count,
-            reserved_objects <= limit.object_count,
-        )
-        .values(reserved_bytes=reserved_bytes, reserved_objects=reserved_objects)
-    )
+    parameters = {
+        "share_id": share_id,
+        "size_bytes": size_bytes,
+        "max_bytes": max_bytes,
+        "max_objects": max_objects,
+    }
+    result = await connection.execute(RESERVE_QUOTA, parameters)
     return result.rowcount == 1
-
-
-async def release_quota(connection: AsyncConnection, share_id: str, reserved: Quota) -> None:
-    await connection.execute(
-        update(Share)
-        .where(Share.id == share_id)
-        .values(
-            reserved_bytes=Share.reserved_bytes - reserved.byte_count,
-            reserved_objects=Share.reserved_objects - reserved.object_count,
-        )
-    )
 
 
 async def update_preview_card(

@@ -25,14 +25,14 @@ class ShareService:
     async def create_share(self) -> CreatedShare:
         share_id = generate_id()
         owner_secret = generate_owner_secret()
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             expires_at = await repository.insert_share(
                 connection, share_id, hash_owner_secret(owner_secret)
             )
         return CreatedShare(id=share_id, owner_secret=owner_secret, expires_at=expires_at)
 
     async def authenticate_owner(self, share_id: str, owner_secret: str | None) -> ShareState:
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             state = await repository.find_state(connection, share_id)
         if state is None or not state.is_live:
             raise ShareGoneError
@@ -41,7 +41,7 @@ class ShareService:
         return state
 
     async def save_preview_card(self, share_id: str, card: PreviewCard) -> None:
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             if not await repository.update_preview_card(connection, share_id, card):
                 raise ShareGoneError
 
@@ -49,7 +49,7 @@ class ShareService:
         """Make the share viewable. Repeating the call with equal `contents` changes nothing."""
         listed_ids = {contents.manifest_object_id, *contents.media_object_ids}
         absent_ids = listed_ids - await self.storage.flush_objects(share_id)
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             if absent_ids:
                 state = await repository.find_state(connection, share_id)
                 if state is None or not state.is_live:
@@ -63,7 +63,7 @@ class ShareService:
             raise ConflictError("the share is already finalized with different object ids")
 
     async def get_preview(self, share_id: str) -> SharePreview:
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             preview = await repository.find_preview(connection, share_id)
         if preview is None:
             raise ShareGoneError
@@ -71,7 +71,7 @@ class ShareService:
 
     async def open_manifest(self, share_id: str) -> StoredObject:
         """Open the manifest and count one view."""
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             manifest_object_id = await repository.count_view(connection, share_id)
         if manifest_object_id is None:
             raise ShareGoneError
@@ -100,16 +100,16 @@ class ShareService:
 
         After a crash between the steps, the revoked row leads the cleanup job to the objects.
         """
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             if not await repository.mark_revoked(connection, share_id):
                 return False
         await self.storage.delete_objects(share_id)
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             await repository.delete_share(connection, share_id)
         return True
 
     async def _require_listed_object(self, share_id: str, object_id: str) -> None:
-        async with self.engine.begin() as connection:
+        async with self.engine.connect() as connection:
             is_listed = await repository.contains_object(connection, share_id, object_id)
         if is_listed is None:
             raise ShareGoneError

@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager, contextmanager
 from datetime import datetime
 from http import HTTPStatus
 from tempfile import TemporaryFile
+from typing import cast
 
 import boto3
 from botocore.config import Config
@@ -12,7 +13,7 @@ from fastapi.concurrency import run_in_threadpool
 
 from safelight.errors import ConflictError, InsufficientStorageError, NotFoundError
 from safelight.storage.disk import translate_disk_full_error
-from safelight.storage.interface import StagedObject, StoredObject
+from safelight.storage.interface import ByteStream, StagedObject, StoredObject
 
 CLIENT_CONFIG = Config(
     connect_timeout=5,
@@ -91,7 +92,8 @@ class S3Storage:
             )
         except self._client.exceptions.NoSuchKey as error:
             raise NotFoundError(f"objectId={object_id} is not in the storage") from error
-        return StoredObject(response["Body"], response["ContentLength"])
+        # The stubs of botocore declare the wrong parameter type for `readinto`.
+        return StoredObject(cast(ByteStream, response["Body"]), response["ContentLength"])
 
     async def delete_objects(self, share_id: str) -> None:
         for prefix in (f"staging/{share_id}.", f"shares/{share_id}/"):

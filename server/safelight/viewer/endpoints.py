@@ -1,8 +1,8 @@
+import asyncio
 import re
 from http import HTTPStatus
 from typing import Annotated
 
-from anyio import to_thread
 from fastapi import APIRouter, Path, Response
 from fastapi.responses import HTMLResponse
 
@@ -59,5 +59,5 @@ async def get_preview_image(share_id: ShareIdPath, services: ServicesDependency)
     preview = await services.shares.get_preview(share_id)
     if preview.card is None:
         raise NotFoundError("the share has no preview card")
-    png = await to_thread.run_sync(render_card_png, preview.card, limiter=services.render_limiter)
+    png = await asyncio.wrap_future(services.card_executor.submit(render_card_png, preview.card))
     return Response(png, media_type="image/png")

@@ -90,7 +90,7 @@ async def test_object_over_the_count_limit_is_rejected_before_the_body_is_read(c
     assert (await upload_unreadable_body(api, share, 1000)).status_code == 413
 
 
-async def test_rejected_upload_releases_its_quota(create_api):
+async def test_rejected_upload_uses_no_quota(create_api):
     api = create_api(max_share_bytes=100_000, max_share_objects=2)
     share = await api.create_draft()
     await api.upload_object(share, bytes(50_000), share.media_object_id)

@@ -33,8 +33,10 @@ async def store_object(storage, *chunks, share_id=SHARE_ID, error=None):
 
 async def read_object(storage, share_id=SHARE_ID):
     stored_object = await storage.open_object(share_id, OBJECT_ID)
+    content = bytearray(stored_object.size_bytes)
     with closing(stored_object.stream) as stream:
-        return stream.read(stored_object.size_bytes)
+        stream.readinto(content)
+    return content
 
 
 async def test_published_object_is_the_concatenation_of_its_chunks(storage):
