@@ -1,44 +1,46 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { reloadAppAsync } from 'expo';
-import { Linking } from 'react-native';
 
-import { updateSettings } from '@/features/settings/settingsStore';
+import { clearActivityData } from '@/features/activities/clearActivityData';
+import { deleteImportedMaps } from '@/features/maps/importedMaps';
+import { loadSettings, updateSettings } from '@/features/settings/settingsStore';
 
+import type { LaunchOptions } from './launchOptions';
 import type { DevServices } from './scenarios/Scenario';
-import { DEFAULT_SCENARIO_NAME, scenarios } from './scenarios/scenarios';
+import { scenarios } from './scenarios/scenarios';
 import { createDevServices } from './services/createDevServices';
 import { readDevState, writeDevState } from './services/devState';
 
-export interface Launch {
-  services: DevServices;
-  scenarioName: string;
-  showsPicker: boolean;
+async function requestAccess({ health, photos }: DevServices): Promise<void> {
+  await health.requestAccess();
+  await photos.requestAccess();
 }
 
-async function completeWelcome(services: DevServices): Promise<void> {
-  await services.health.requestAccess();
-  await services.photos.requestAccess();
-  await updateSettings(services, { hasCompletedWelcome: true });
-}
-
-/** Builds the services for the query parameters `scenario`, `skipWelcome` and `picker`. */
-export async function prepareLaunch(): Promise<Launch> {
-  const parameters = new URLSearchParams((await Linking.getInitialURL())?.split(/[?#]/)[1]);
-  const scenarioName =
-    parameters.get('scenario') ?? (await readDevState('scenarioName')) ?? DEFAULT_SCENARIO_NAME;
-  if (!(scenarioName in scenarios)) {
+/** Builds the scenario's services on top of the data that earlier launches stored. */
+export async function prepareServices({
+  scenarioName,
+  skipsWelcome,
+}: LaunchOptions): Promise<DevServices> {
+  if (!Object.hasOwn(scenarios, scenarioName)) {
     throw new Error(`scenario=${scenarioName} is not one of ${Object.keys(scenarios).join(', ')}`);
   }
   const scenario = scenarios[scenarioName];
   const services = await createDevServices(scenario);
-  if (parameters.has('skipWelcome')) await completeWelcome(services);
+  if (skipsWelcome && !(await loadSettings(services)).hasCompletedWelcome) {
+    await requestAccess(services);
+    await updateSettings(services, { hasCompletedWelcome: true });
+  }
+  if (scenario.seed && (await readDevState('seededScenarioName')) !== scenarioName) {
+    await requestAccess(services);
+    await scenario.seed(services);
+    await writeDevState('seededScenarioName', scenarioName);
+  }
   await scenario.prepare?.(services);
-  return { services, scenarioName, showsPicker: parameters.has('picker') };
+  return services;
 }
 
-/** Restarts the app as a fresh install in another scenario. */
-export async function switchScenario(scenarioName: string): Promise<void> {
+/** Deletes what the app and the simulated phone have stored, like an uninstall. */
+export async function resetStorage(services: DevServices): Promise<void> {
+  await clearActivityData(services);
+  await deleteImportedMaps(services);
   await AsyncStorage.clear();
-  await writeDevState('scenarioName', scenarioName);
-  await reloadAppAsync();
 }

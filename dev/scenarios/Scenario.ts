@@ -14,17 +14,22 @@ export interface DevServices extends Services {
   systemSettings: FakeSystemSettings;
 }
 
+export const SCENARIO_GROUPS = ['Library', 'Health', 'Photos', 'Sharing'] as const;
+
 export type NetworkCondition = 'normal' | 'offline' | 'slow' | 'failing';
 
 /** The differences from a phone that grants everything and holds one year of workouts. */
 export interface Scenario {
-  group: 'Library' | 'Health' | 'Photos' | 'Sharing';
+  /** The picker lists only scenarios that have a group. */
+  group?: (typeof SCENARIO_GROUPS)[number];
   title: string;
   description: string;
   createLibrary?: (now: Timestamp) => Library;
   health?: FakeHealthOptions;
   photos?: FakePhotoOptions;
   network?: NetworkCondition;
-  /** Runs before the app renders. */
+  /** Stores app data on the scenario's first launch, with access already granted. */
+  seed?: (services: DevServices) => Promise<void>;
+  /** Runs on every launch, after `seed` and before the app renders. */
   prepare?: (services: DevServices) => Promise<void> | void;
 }

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { networkConnectivity } from '@/platform/connectivity/networkConnectivity';
-import { createSqliteCacheDatabase } from '@/platform/database/createSqliteCacheDatabase';
 import { systemDocumentPicker } from '@/platform/documents/systemDocumentPicker';
 
 import { FakeConnectivity } from '../fakes/FakeConnectivity';
@@ -14,6 +13,7 @@ import { FakeUploader } from '../fakes/FakeUploader';
 import { createYearLibrary } from '../fixtures/library';
 import type { DevServices, Scenario } from '../scenarios/Scenario';
 import { createDevApi } from './createDevApi';
+import { devCacheDatabase } from './devDatabase';
 import { DevFileStore } from './DevFileStore';
 import { readDevState, writeDevState } from './devState';
 
@@ -37,7 +37,7 @@ export async function createDevServices(scenario: Scenario): Promise<DevServices
   });
   return {
     api,
-    cacheDatabase: createSqliteCacheDatabase(),
+    cacheDatabase: devCacheDatabase,
     connectivity: network === 'offline' ? new FakeConnectivity(false) : networkConnectivity,
     documentPicker: systemDocumentPicker,
     files,

@@ -5,7 +5,9 @@ import type { PhotoAccess } from '@/platform/photos/PhotoLibrary';
 
 /** What the simulated phone keeps between launches. */
 interface DevState {
-  scenarioName: string;
+  /** Takes the place of the URL query on a phone. */
+  launchQuery: string;
+  seededScenarioName: string;
   healthAccess: HealthAccess;
   photoAccess: PhotoAccess;
 }
