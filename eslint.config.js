@@ -8,7 +8,7 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**'];
 /** For each directory, the directories that it must not import. */
 const FORBIDDEN_IMPORTS = {
   core: ['client', 'viewer', 'dev', 'test', 'scripts', 'bench'],
-  viewer: ['client', 'dev', 'test', 'scripts', 'bench'],
+  viewer: ['dev', 'test', 'scripts', 'bench'],
   client: ['viewer', 'dev', 'test', 'scripts', 'bench'],
   dev: ['viewer', 'test', 'scripts', 'bench'],
   'client/features': ['client/screens', 'client/navigation'],
@@ -28,6 +28,12 @@ const FORBIDDEN_IMPORTS = {
   'client/api': ['client/screens', 'client/navigation', 'client/features'],
   'client/screens': ['client/api', 'client/storage'],
 };
+
+const IMPORT_ZONES = [
+  ...Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })),
+  // The viewer displays the same words as the app, so it reads the same JSON string tables.
+  { target: 'viewer', from: 'client', except: ['./locales/en'] },
+];
 
 const PLATFORM_PACKAGES = [
   '@kingstinct/react-native-healthkit',
@@ -78,6 +84,8 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  // The rule concerns variables that Metro inlines, and Metro does not bundle these files.
+  { files: ['scripts/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
@@ -88,10 +96,7 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
-      'import/no-restricted-paths': [
-        'error',
-        { zones: Object.entries(FORBIDDEN_IMPORTS).map(([target, from]) => ({ target, from })) },
-      ],
+      'import/no-restricted-paths': ['error', { zones: IMPORT_ZONES }],
     },
   },
   {

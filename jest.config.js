@@ -28,6 +28,9 @@ const transformedPackages = [
   'eventemitter3',
 ];
 
+/** Importing a bundled map yields its path, so that tests read the real tiles. */
+const mapTransform = { '\\.pmtiles$': '<rootDir>/test/setup/filePathTransformer.js' };
+
 const baseProject = {
   moduleNameMapper,
   transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')}))`],
@@ -40,7 +43,8 @@ function definePhoneProject(platform, options) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     transform: {
-      '\\.(pmtiles|mp4)$': require.resolve('jest-expo/src/preset/assetFileTransformer'),
+      ...mapTransform,
+      '\\.mp4$': require.resolve('jest-expo/src/preset/assetFileTransformer'),
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/phone.ts'],
@@ -50,7 +54,8 @@ function definePhoneProject(platform, options) {
 }
 
 function defineNodeProject(displayName, testMatch) {
-  return { ...baseProject, displayName, testEnvironment: 'node', testMatch };
+  const transform = { ...mapTransform, '\\.[jt]sx?$': 'babel-jest' };
+  return { ...baseProject, displayName, testEnvironment: 'node', testMatch, transform };
 }
 
 module.exports = {

@@ -24,7 +24,17 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testIgnore: 'screenshots/**', use: { viewport: PHONE.viewport } },
-    { name: 'phone', testDir: 'e2e/screenshots', use: PHONE },
-    { name: 'small-phone', testDir: 'e2e/screenshots', use: SMALL_PHONE },
+    {
+      name: 'phone',
+      testDir: 'e2e/screenshots',
+      use: PHONE,
+      metadata: { safeAreaInsets: { top: 47, bottom: 34 } },
+    },
+    {
+      name: 'small-phone',
+      testDir: 'e2e/screenshots',
+      use: SMALL_PHONE,
+      metadata: { safeAreaInsets: { top: 20 } },
+    },
   ],
 });

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Panel } from './Panel';
+import { Dialog } from './Dialog';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -35,50 +35,23 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.container}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onCancel} style={StyleSheet.absoluteFill} />
-        <Panel style={styles.dialog}>
-          <View style={styles.group}>
-            <AppText role="heading" variant="heading" isCentered>
-              {title}
-            </AppText>
-            <AppText color={colors.textSecondary} isCentered>
-              {message}
-            </AppText>
-          </View>
-          {children}
-          <View style={styles.group}>
-            <Button
-              label={confirmLabel}
-              variant={isDestructive ? 'danger' : 'primary'}
-              onPress={onConfirm}
-            />
-            <Button label={cancelLabel ?? t('actions.cancel')} variant="plain" onPress={onCancel} />
-          </View>
-        </Panel>
-      </ScrollView>
-    </Modal>
+    <Dialog isVisible={isVisible} title={title} onClose={onCancel}>
+      <AppText color={colors.textSecondary} isCentered>
+        {message}
+      </AppText>
+      {children}
+      <View style={styles.buttons}>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel ?? t('actions.cancel')} variant="plain" onPress={onCancel} />
+      </View>
+    </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.scrim },
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
-  dialog: {
-    width: '100%',
-    maxWidth: 360,
-    gap: spacing.lg,
-    padding: spacing.xl,
-    paddingBottom: spacing.md,
-  },
-  group: { gap: spacing.sm },
+  buttons: { gap: spacing.xs, marginTop: spacing.sm, marginBottom: -spacing.md },
 });

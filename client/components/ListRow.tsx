@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
@@ -8,6 +8,14 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { PressableScale } from './PressableScale';
+
+export const ROW_STYLE: ViewStyle = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: spacing.md,
+  paddingHorizontal: spacing.lg,
+  paddingVertical: spacing.md,
+};
 
 interface ListRowProps {
   title: string;
@@ -19,6 +27,8 @@ interface ListRowProps {
   trailing?: ReactNode;
   subtitleColor?: string;
   isDestructive?: boolean;
+  /** False outside a panel, where the row has no padding. */
+  isInset?: boolean;
   onPress?: () => void;
 }
 
@@ -30,10 +40,12 @@ export function ListRow({
   trailing,
   subtitleColor = colors.textSecondary,
   isDestructive = false,
+  isInset = true,
   onPress,
 }: ListRowProps): ReactElement {
   const titleColor = isDestructive ? colors.danger : colors.text;
   const hasChevron = onPress !== undefined && !isDestructive;
+  const rowStyle = [ROW_STYLE, !isInset && styles.unpadded];
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} color={titleColor} />)}
@@ -51,12 +63,12 @@ export function ListRow({
     </>
   );
 
-  if (onPress === undefined) return <View style={styles.row}>{content}</View>;
+  if (onPress === undefined) return <View style={rowStyle}>{content}</View>;
   return (
     <PressableScale
       aria-label={subtitle === undefined ? title : `${title}, ${subtitle}`}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </PressableScale>
@@ -64,12 +76,6 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  unpadded: { paddingHorizontal: 0, paddingVertical: 0 },
   text: { flex: 1 },
 });

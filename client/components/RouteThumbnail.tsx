@@ -12,8 +12,8 @@ import { SportIcon } from './SportIcon';
 const VIEW_BOX = '-170 -170 1340 1340';
 
 interface RouteThumbnailProps {
-  /** From `buildOutlinePath`. When empty, the sport's icon is shown. */
-  outlinePath: string;
+  /** From `buildOutlinePath`. Null while it loads; when empty, the sport's icon is shown. */
+  outlinePath: string | null;
   sport: Sport;
   color?: string;
 }
@@ -23,6 +23,7 @@ export const RouteThumbnail = memo(function RouteThumbnail({
   sport,
   color,
 }: RouteThumbnailProps): ReactElement {
+  if (outlinePath === null) return <View testID="thumbnail-loading" style={styles.tile} />;
   return (
     <View aria-hidden style={styles.tile}>
       {outlinePath === '' ? (

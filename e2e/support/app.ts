@@ -1,9 +1,17 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 export const API_URL = process.env.TEST_API_URL ?? 'http://localhost:8000';
 
+/** Reserves the status bar and home indicator of the project's phone, if it names one. */
+export async function emulateSafeArea(page: Page): Promise<void> {
+  const insets = test.info().project.metadata.safeAreaInsets ?? {};
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
+
 /** Opens the dev entry as on a first launch. `query` holds its parameters, such as `scenario`. */
 export async function openWelcome(page: Page, query: Record<string, string> = {}): Promise<void> {
+  await emulateSafeArea(page);
   await page.goto(`/?${new URLSearchParams(query)}`);
   await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible({ timeout: 120_000 });
 }

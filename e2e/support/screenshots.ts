@@ -6,6 +6,7 @@ const ANIMATION_DURATION_MS = 800;
 
 /** Writes screenshots/<project>/<name>.png and fails on a serious accessibility violation. */
 export async function captureScreenshot(page: Page, name: string): Promise<void> {
+  await expect(page.getByTestId('thumbnail-loading').filter({ visible: true })).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   await page.screenshot({ path: `screenshots/${test.info().project.name}/${name}.png` });
