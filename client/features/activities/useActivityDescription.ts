@@ -7,8 +7,9 @@ import { formatDuration, joinQuantity, type Quantity } from '@core/format/format
 
 import { useActivityPreviewQuery } from './queries';
 
-/** Displayed while the preview loads, and when it cannot be loaded. */
-const EMPTY_PREVIEW = { outlinePath: '', photoCount: 0, coverAssetId: null };
+const PENDING_PREVIEW = { outlinePath: null, photoCount: 0, coverAssetId: null };
+/** The row stays usable: its story reports the error and offers a retry. */
+const FAILED_PREVIEW = { ...PENDING_PREVIEW, outlinePath: '' };
 
 interface ActivityDescription {
   title: string;
@@ -16,7 +17,7 @@ interface ActivityDescription {
   time: string;
   distance: Quantity;
   duration: string;
-  preview: { outlinePath: string; photoCount: number; coverAssetId: string | null };
+  preview: { outlinePath: string | null; photoCount: number; coverAssetId: string | null };
   accessibilityLabel: string;
 }
 
@@ -25,7 +26,8 @@ export function useActivityDescription(activity: Activity): ActivityDescription 
   const { t } = useTranslation(['activities', 'common']);
   const formatter = useFormatter();
   const title = useActivityTitle()(activity);
-  const preview = useActivityPreviewQuery(activity).data ?? EMPTY_PREVIEW;
+  const previewQuery = useActivityPreviewQuery(activity);
+  const preview = previewQuery.data ?? (previewQuery.isError ? FAILED_PREVIEW : PENDING_PREVIEW);
   const day = formatter.formatDate(activity, 'weekdayDayMonth');
   const time = formatter.formatDate(activity, 'time');
   const distance = formatter.formatDistance(activity.distanceM);
