@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSettings } from '@/features/settings/queries';
+import { useShareRecovery } from '@/features/shares/useShareRecovery';
 import { CreditsScreen } from '@/screens/Credits/CreditsScreen';
 import { PhotoMatchesScreen } from '@/screens/PhotoMatches/PhotoMatchesScreen';
 import { PrivacyScreen } from '@/screens/Privacy/PrivacyScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactElement {
   const { hasCompletedWelcome } = useSettings();
   const getHeaderOptions = useHeaderOptions();
   useCorruptRecordToast();
+  useShareRecovery();
 
   return (
     <NavigationContainer
