@@ -4,7 +4,8 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import OperationalError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from safelight.errors import SafelightError, ServiceUnavailableError
 from safelight.schemas import ErrorResponse
@@ -23,7 +24,8 @@ def add_error_handlers(app: FastAPI) -> None:
         return create_error_response(error)
 
     @app.exception_handler(OperationalError)
-    async def handle_database_error(_: Request, error: OperationalError) -> JSONResponse:
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_error(_: Request, error: SQLAlchemyError) -> JSONResponse:
         logger.error("Database request failed", exc_info=error)
         return create_error_response(ServiceUnavailableError("the database is unavailable"))
 

@@ -69,6 +69,9 @@ class RequestLogMiddleware:
         try:
             await self.app(scope, receive, record_status)
         finally:
-            template = scope["route"].path if "route" in scope else "(no route)"
+            # A mounted directory or an unmatched path has no route.
+            template = (
+                scope["route"].path if "route" in scope else f"{scope.get('root_path', '')}/*"
+            )
             duration_ms = (time.perf_counter() - start_time_s) * 1000
             logger.info("%s %s %d %.1fms", scope["method"], template, status, duration_ms)

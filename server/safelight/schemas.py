@@ -14,6 +14,12 @@ class ApiModel(BaseModel):
     )
 
 
+class RequestModel(ApiModel):
+    """A body that a client sends, in which a snake_case key is an unknown field."""
+
+    model_config = ConfigDict(validate_by_name=False)
+
+
 class ErrorResponse(ApiModel):
     code: str
     detail: str

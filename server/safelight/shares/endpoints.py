@@ -1,13 +1,12 @@
 from http import HTTPStatus
-from typing import Annotated, Any
+from typing import Any
 
-from fastapi import APIRouter, Depends, Path, Request, Response
-from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from fastapi import APIRouter, Request, Response
 
 from safelight import errors
 from safelight.errors import describe_errors
 from safelight.services import ServicesDependency
-from safelight.shares.identifiers import ID_PATTERN
+from safelight.shares.dependencies import AuthenticatedShare, ObjectIdPath, OwnerSecret, ShareIdPath
 from safelight.shares.multipart import get_content_length, read_file_field
 from safelight.shares.responses import ObjectResponse
 from safelight.shares.schemas import CreatedShare, PreviewCard, ShareContents, ShareStatus
@@ -25,20 +24,7 @@ CIPHERTEXT_RESPONSE: dict[int | str, dict[str, Any]] = {
 BODY_LIMIT_RESPONSE: dict[int | str, dict[str, Any]] = {413: {"description": "content_too_large"}}
 OWNER_ERRORS = describe_errors(errors.UnauthorizedError, errors.ShareGoneError)
 
-ShareIdPath = Annotated[str, Path(alias="id", pattern=ID_PATTERN)]
-ObjectIdPath = Annotated[str, Path(alias="objectId", pattern=ID_PATTERN)]
-
 router = APIRouter(prefix="/shares", tags=["shares"])
-bearer_scheme = HTTPBearer(scheme_name="ownerSecret", auto_error=False)
-
-
-async def get_owner_secret(
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
-) -> str | None:
-    return credentials.credentials if credentials else None
-
-
-OwnerSecret = Annotated[str | None, Depends(get_owner_secret)]
 
 
 @router.post("", status_code=HTTPStatus.CREATED, responses=describe_errors(errors.RateLimitedError))
@@ -62,19 +48,17 @@ async def create_share(request: Request, services: ServicesDependency) -> Create
     ),
 )
 async def upload_object(
-    share_id: ShareIdPath,
+    share: AuthenticatedShare,
     object_id: ObjectIdPath,
-    owner_secret: OwnerSecret,
     request: Request,
     services: ServicesDependency,
 ) -> None:
     """Add one encrypted object to a draft."""
-    state = await services.shares.authenticate_owner(share_id, owner_secret)
-    services.uploads.check_content_length(state, get_content_length(request))
+    services.uploads.check_content_length(share, get_content_length(request))
     content = read_file_field(request, services.settings.upload_idle_timeout_s)
     with services.transfer_budget.count_transfer():
         chunks = services.transfer_budget.merge_chunks(content)
-        await services.uploads.store_object(share_id, object_id, chunks)
+        await services.uploads.store_object(share.id, object_id, chunks)
 
 
 @router.put(
@@ -84,14 +68,10 @@ async def upload_object(
     responses=OWNER_ERRORS | BODY_LIMIT_RESPONSE,
 )
 async def save_preview(
-    share_id: ShareIdPath,
-    card: PreviewCard,
-    owner_secret: OwnerSecret,
-    services: ServicesDependency,
+    share: AuthenticatedShare, card: PreviewCard, services: ServicesDependency
 ) -> None:
     """Store the unencrypted card for link previews."""
-    await services.shares.authenticate_owner(share_id, owner_secret)
-    await services.shares.save_preview_card(share_id, card)
+    await services.shares.save_preview_card(share.id, card)
 
 
 @router.post(
@@ -100,24 +80,17 @@ async def save_preview(
     responses=OWNER_ERRORS | BODY_LIMIT_RESPONSE | describe_errors(errors.ConflictError),
 )
 async def finalize_share(
-    share_id: ShareIdPath,
-    contents: ShareContents,
-    owner_secret: OwnerSecret,
-    services: ServicesDependency,
+    share: AuthenticatedShare, contents: ShareContents, services: ServicesDependency
 ) -> ShareStatus:
     """Make the share viewable. Idempotent for an equal body."""
-    state = await services.shares.authenticate_owner(share_id, owner_secret)
-    await services.shares.finalize_share(share_id, contents)
-    return ShareStatus(view_count=state.view_count, expires_at=state.expires_at, is_finalized=True)
+    await services.shares.finalize_share(share.id, contents)
+    return ShareStatus(view_count=share.view_count, expires_at=share.expires_at, is_finalized=True)
 
 
 @router.get("/{id}", responses=OWNER_ERRORS)
-async def get_share_status(
-    share_id: ShareIdPath, owner_secret: OwnerSecret, services: ServicesDependency
-) -> ShareStatus:
-    state = await services.shares.authenticate_owner(share_id, owner_secret)
+async def get_share_status(share: AuthenticatedShare) -> ShareStatus:
     return ShareStatus(
-        view_count=state.view_count, expires_at=state.expires_at, is_finalized=state.is_finalized
+        view_count=share.view_count, expires_at=share.expires_at, is_finalized=share.is_finalized
     )
 
 

@@ -22,6 +22,7 @@ IS_DELETABLE = or_(~IS_LIVE, and_(~IS_FINALIZED, Share.created_at < func.now() -
 
 # These statements run for every object, so they are built once.
 SELECT_STATE = select(
+    Share.id,
     Share.owner_secret_hash,
     IS_LIVE,
     IS_FINALIZED,
@@ -52,6 +53,7 @@ RESERVE_QUOTA = (
 
 
 class ShareState(NamedTuple):
+    id: str
     owner_secret_hash: str
     is_live: bool
     is_finalized: bool
@@ -109,7 +111,7 @@ async def find_contents(connection: AsyncConnection, share_id: str) -> ShareCont
         )
     )
     row = result.mappings().one_or_none()
-    return ShareContents.model_validate(row) if row else None
+    return ShareContents.model_validate(row, by_name=True) if row else None
 
 
 async def contains_object(

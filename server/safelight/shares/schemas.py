@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, field_validator
 
-from safelight.schemas import ApiModel
+from safelight.schemas import ApiModel, RequestModel
 from safelight.shares.identifiers import ID_PATTERN
 
 MAX_PLACE_LENGTH = 80
@@ -31,12 +31,12 @@ class ShareStatus(ApiModel):
     is_finalized: bool
 
 
-class ShareContents(ApiModel):
+class ShareContents(RequestModel):
     manifest_object_id: ObjectId
     media_object_ids: list[ObjectId]
 
 
-class PreviewCard(ApiModel):
+class PreviewCard(RequestModel):
     """The only unencrypted content of a share."""
 
     sport: Sport

@@ -9,7 +9,8 @@ from fastapi.responses import HTMLResponse
 from safelight.card.image import render_card_png
 from safelight.errors import NotFoundError, ShareGoneError, describe_errors
 from safelight.services import Services, ServicesDependency
-from safelight.shares.endpoints import BINARY_SCHEMA, ShareIdPath
+from safelight.shares.dependencies import ShareIdPath
+from safelight.shares.endpoints import BINARY_SCHEMA
 from safelight.shares.identifiers import ID_EXPRESSION
 from safelight.viewer.page import render_neutral_tags, render_page, render_share_tags
 

@@ -52,6 +52,12 @@ async def test_missing_secret_is_unauthorized(api, route):
     assert response.headers["www-authenticate"] == "Bearer"
 
 
+async def test_wrong_secret_takes_precedence_over_an_invalid_card(api):
+    share = replace(await api.create_draft(), owner_secret="wrong")
+
+    assert (await api.save_preview(share, {})).status_code == 401
+
+
 async def test_stored_hash_is_not_a_credential(api, table):
     share = await api.create_draft()
     [row] = table.list_rows()

@@ -38,6 +38,7 @@ def storage_backend():
         ("routeSvgPath", "M0 0L5"),
         ("routeSvgPath", "M0 0C1 1 2 2 3 3"),
         ("routeSvgPath", 'M0 0"/><script>'),
+        ("distance_m", 1),
         ("photoUrl", "unknown field"),
     ],
 )

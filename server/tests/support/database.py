@@ -3,6 +3,7 @@ import secrets
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import timedelta
+from typing import Any
 
 from sqlalchemy import NullPool, create_engine, delete, func, select, text, update
 
@@ -34,7 +35,7 @@ class ShareTable:
     def __init__(self, database_url: str) -> None:
         self.engine = create_engine(parse_database_url(database_url))
 
-    def list_rows(self) -> list[dict]:
+    def list_rows(self) -> list[dict[str, Any]]:
         with self.engine.connect() as connection:
             return [dict(row) for row in connection.execute(select(Share)).mappings()]
 

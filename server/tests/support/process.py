@@ -24,7 +24,7 @@ def wait_until(condition: Callable[[], object]) -> None:
 
 def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+        return int(listener.getsockname()[1])
 
 
 def is_listening(port: int) -> bool:
