@@ -43,7 +43,7 @@ describe('text', () => {
 
   it('has no wind without typical values', () => {
     expect(buildContent({ recorded: { tempC: -6, condition: 'snow' }, typical: null }).text).toBe(
-      'recorded(-6°) · Snow',
+      'recorded(\u22126°) · Snow',
     );
   });
 

@@ -40,9 +40,10 @@ export interface WeatherContent {
   attribution: string | null;
 }
 
-function formatTemperature(tempC: number, formatter: Formatter): string {
-  if (formatter.units === 'km') return `${formatter.formatNumber(tempC)}°`;
-  return `${formatter.formatNumber((tempC * 9) / 5 + 32)}°F`;
+function formatTemperature(tempC: number, { units, formatNumber }: Formatter): string {
+  const text = units === 'km' ? `${formatNumber(tempC)}°` : `${formatNumber(tempC * 1.8 + 32)}°F`;
+  // After a label, a hyphen reads as a dash rather than as a minus sign.
+  return text.replace('-', '\u2212');
 }
 
 function formatWind(windKph: number, { units, formatNumber }: Formatter): string {

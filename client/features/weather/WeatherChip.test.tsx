@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 
 import { updateSettings } from '@/features/settings/settingsStore';
 import type { RecordedWeather } from '@core/activity/types';
@@ -20,7 +21,12 @@ interface StoryWeatherChipProps {
 
 function StoryWeatherChip({ recordedWeather, onOpen }: StoryWeatherChipProps) {
   const activity = buildActivity({ recordedWeather: recordedWeather ?? null });
-  return <WeatherChip weather={useWeatherQuery(activity, route).data} onOpen={onOpen} />;
+  const { data, isFetching } = useWeatherQuery(activity, route);
+  return (
+    <View testID="header" aria-busy={isFetching}>
+      <WeatherChip weather={data} onOpen={onOpen} />
+    </View>
+  );
 }
 
 async function renderChip({
@@ -31,6 +37,10 @@ async function renderChip({
   const services = createTestServices({ api });
   await updateSettings(services, { units });
   await renderWithProviders(<StoryWeatherChip {...props} />, services);
+}
+
+function waitUntilLoaded() {
+  return waitFor(() => expect(screen.getByTestId('header')).not.toBeBusy());
 }
 
 function findChip() {
@@ -61,7 +71,7 @@ it('is hidden when the request fails', async () => {
 
   await renderChip({ api });
 
-  await waitFor(() => expect(api.requests).toHaveLength(1));
+  await waitUntilLoaded();
   expect(screen.queryByRole('button')).toBeNull();
 });
 
@@ -69,6 +79,7 @@ it('appears when the story is reopened after being offline', async () => {
   const services = createTestServices({ api: new FakeWeatherApi() });
   services.connectivity.setOnline(false);
   await renderWithProviders(<StoryWeatherChip />, services);
+  await waitUntilLoaded();
   screen.unmount();
   services.connectivity.setOnline(true);
 
