@@ -23,6 +23,7 @@ from scripts.climate_sources import (
 )
 
 ROW_COUNT = 360
+COARSE_ROW_COUNT = 180
 JULY_INDEX = 6
 DECEMBER_INDEX = 11
 
@@ -42,8 +43,8 @@ SEA_ROUGHNESS_M = 0.0002
 KPH_PER_MPS = 3.6
 
 QUANTIZATION_STEPS = {
-    "sea_level_temp_c": 0.2,
-    "elevation_m": 20,
+    "sea_level_temp_c": 0.4,
+    "elevation_m": 28,
     "daily_range_c": 0.5,
     "sunshine_fraction": 0.02,
     "wet_day_fraction": 0.02,
@@ -180,8 +181,8 @@ def estimate_sky(
     # The regression is fitted to daily extremes. In the polar night these follow no daily cycle.
     daylight_weight = np.clip((daylight_anomaly + 0.5) * 3, 0, 1)
     return {
-        "sunshine_fraction": np.clip(sunshine_fraction, 0, 1),
-        "wet_day_fraction": np.clip(wet_day_fraction, 0, 1),
+        "sunshine_fraction": resample_field(np.clip(sunshine_fraction, 0, 1), COARSE_ROW_COUNT),
+        "wet_day_fraction": resample_field(np.clip(wet_day_fraction, 0, 1), COARSE_ROW_COUNT),
         "daily_range_c": np.maximum(daily_range_c, 1) * daylight_weight,
     }
 
@@ -202,9 +203,15 @@ def write_grids(grids: dict[str, Field]) -> None:
     arrays = {}
     for name, field in grids.items():
         step = QUANTIZATION_STEPS[name]
-        arrays[name] = np.array(np.round(field / step), dtype=np.int16, ndmin=3)
-        arrays[f"{name}_step"] = np.array(step)
-    np.savez_compressed(CLIMATE_DATA_PATH, allow_pickle=False, **arrays)
+        levels = np.round(field / step)
+        if np.ptp(levels) > np.iinfo(np.uint8).max:
+            raise ValueError(f"{name} spans {np.ptp(levels)} levels at step={step}, over one byte")
+        arrays[name] = np.array(levels - levels.min(), dtype=np.uint8, ndmin=3)
+        arrays[f"{name}_scale"] = np.array([step, step * levels.min()])
+    # The rename is atomic, so a server that starts meanwhile never reads a partial file.
+    temporary_path = CLIMATE_DATA_PATH.with_suffix(".tmp.npz")
+    np.savez_compressed(temporary_path, allow_pickle=False, **arrays)
+    temporary_path.replace(CLIMATE_DATA_PATH)
 
 
 def main() -> None:

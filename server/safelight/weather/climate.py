@@ -21,14 +21,15 @@ def find_neighbors(position: float) -> tuple[tuple[int, float], tuple[int, float
 
 @dataclass(frozen=True)
 class Grid:
-    """A worldwide field, quantized in units of `step`.
+    """A worldwide field, quantized to bytes: a value is `offset + step * byte`.
 
     The axes of `values` are season (12 months, or 1 layer for a constant field), latitude from
     90° N and longitude from 180° W.
     """
 
-    values: NDArray[np.int16]
-    step: float
+    values: NDArray[np.uint8]
+    step: float = 1
+    offset: float = 0
 
     def interpolate_value(self, lat: float, lon: float, year_fraction: float) -> float:
         """Interpolates linearly on each axis; season and longitude wrap around."""
@@ -43,7 +44,7 @@ class Grid:
             for row, row_weight in rows
             for column, column_weight in columns
         )
-        return total * self.step
+        return self.offset + self.step * total
 
 
 @dataclass(frozen=True)
@@ -61,5 +62,5 @@ def load_climate_grids() -> ClimateGrids:
     with np.load(CLIMATE_DATA_PATH) as archive:
         names = [field.name for field in fields(ClimateGrids)]
         return ClimateGrids(
-            **{name: Grid(archive[name], float(archive[f"{name}_step"])) for name in names}
+            **{name: Grid(archive[name], *archive[f"{name}_scale"].tolist()) for name in names}
         )

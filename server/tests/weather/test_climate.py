@@ -4,9 +4,9 @@ import pytest
 from safelight.weather.climate import CLIMATE_DATA_PATH, Grid
 
 # Cell centers: latitudes 45 and -45; longitudes -135, -45, 45 and 135.
-SPATIAL_GRID = Grid(np.array([[[0, 10, 20, 30], [100, 110, 120, 130]]], dtype=np.int16), step=1)
+SPATIAL_GRID = Grid(np.array([[[0, 10, 20, 30], [100, 110, 120, 130]]], dtype=np.uint8))
 # The value is the month's index.
-MONTHLY_GRID = Grid(np.arange(12, dtype=np.int16).reshape(12, 1, 1), step=1)
+MONTHLY_GRID = Grid(np.arange(12, dtype=np.uint8).reshape(12, 1, 1))
 
 
 def test_data_file_is_smaller_than_10_mb():
@@ -39,7 +39,7 @@ def test_new_year_lies_between_december_and_january():
     assert MONTHLY_GRID.interpolate_value(0, 0, 0) == pytest.approx(5.5)
 
 
-def test_stored_integers_are_scaled_by_step():
-    grid = Grid(np.array([[[-7]]], dtype=np.int16), step=0.2)
+def test_stored_bytes_are_scaled_by_step_and_offset():
+    grid = Grid(np.array([[[7]]], dtype=np.uint8), step=0.2, offset=-10)
 
-    assert grid.interpolate_value(0, 0, 0) == pytest.approx(-1.4)
+    assert grid.interpolate_value(0, 0, 0) == pytest.approx(-8.6)
