@@ -11,8 +11,13 @@ const PAN_SMOOTHING_RADIUS = 7;
 const ZOOM_SMOOTHING_RADIUS = 10;
 /** The head stays within this fraction of the stage, measured from its center. */
 const HEAD_RANGE = 0.8;
-/** The head's mean speed on screen is limited to this many stage lengths a second. */
+/** The zoom keeps the head's mean speed on screen in this range, in stage lengths a second. */
+const MIN_HEAD_SPEED = 0.1;
 const MAX_HEAD_SPEED = 0.33;
+/** Any closer, and the map's bitmap looks soft. */
+const MAX_ZOOM = 3;
+/** The camera may pan this much further than the route's bounds, to keep the head off the edge. */
+const PAN_RANGE_RATIO = 1.5;
 
 /** Applies `reduce` to the values within `radius` of each index; the end values repeat. */
 function applyWindow(
@@ -46,10 +51,10 @@ function computeDrawnLengthM({ keyframes }: Story): number {
   return lengthM;
 }
 
-/** Limits a camera center so that a view `viewLength` long stays inside `min`..`max`. */
+/** Limits a camera center so that a view `viewLength` long stays near `min`..`max`. */
 function clampCenter(center: number, min: number, max: number, viewLength: number): number {
   const middle = (min + max) / 2;
-  const slack = Math.max(0, (max - min - viewLength) / 2);
+  const slack = PAN_RANGE_RATIO * Math.max(0, (max - min - viewLength) / 2);
   return clamp(center, middle - slack, middle + slack);
 }
 
@@ -61,12 +66,18 @@ export function planFollowCamera(
   story: Story,
   focus: Bounds,
   stage: Rect,
-  maxZoom: number,
+  preferredZoom: number,
 ): Camera[] {
   const minScale = fitCamera(focus, stage).scale;
-  const maxHeadSpeed = MAX_HEAD_SPEED * Math.min(stage.width, stage.height);
-  const speedLimitedScale = (maxHeadSpeed * ROUTE_DURATION_S) / computeDrawnLengthM(story);
-  const maxScale = clamp(speedLimitedScale, minScale, minScale * maxZoom);
+  const scalePerHeadSpeed =
+    (Math.min(stage.width, stage.height) * ROUTE_DURATION_S) /
+    Math.max(computeDrawnLengthM(story), 1);
+  const preferredScale = clamp(
+    minScale * preferredZoom,
+    MIN_HEAD_SPEED * scalePerHeadSpeed,
+    MAX_HEAD_SPEED * scalePerHeadSpeed,
+  );
+  const maxScale = clamp(preferredScale, minScale, minScale * MAX_ZOOM);
 
   const heads = Array.from(
     { length: story.durationS * SAMPLES_PER_SECOND + 1 },

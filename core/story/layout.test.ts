@@ -1,4 +1,5 @@
 import type { Activity, RoutePoint } from '@core/activity/types';
+import { computeBounds } from '@core/geo/bounds';
 import type { Point } from '@core/geo/types';
 import { buildActivityForRoute } from '@test/routeBuilders';
 import {
@@ -11,7 +12,7 @@ import {
   buildViewport,
 } from '@test/storyBuilders';
 
-import { computeCamera, projectToScreen } from './camera';
+import { computeCamera, fitCamera, projectToScreen } from './camera';
 import { computeFrame } from './frame';
 import { layoutStory } from './layout';
 import { computeRouteLayerOpacity, MAX_BITMAP_SIDE_PX } from './mapLayers';
@@ -71,6 +72,13 @@ describe.each(VIEWPORTS)('at $width x $height', (viewport) => {
         projectToScreen(getCamera(getEndPositionS(story)), keyframe),
       );
       expect(points.filter((point) => !isInside(point, viewport.summaryStage))).toEqual([]);
+    });
+
+    it('zooms at most three times closer than the whole route', () => {
+      const { scale } = fitCamera(computeBounds(story.keyframes), viewport.stage);
+      expect(
+        Math.max(...layout.cameraPath.samples.map((camera) => camera.scale)),
+      ).toBeLessThanOrEqual(3 * scale);
     });
 
     it('keeps each bitmap within the limit', () => {

@@ -1,5 +1,6 @@
 import { computeBounds } from '@core/geo/bounds';
 import type { Bounds, Size } from '@core/geo/types';
+import { getLongerSide } from '@core/map/rectangles';
 import type { StoryMap } from '@core/map/types';
 
 import { type Camera, type CameraPath, fitCamera } from './camera';
@@ -12,16 +13,18 @@ import { type LayerLayout, layoutLayer } from './mapLayers';
 import { type Marker, placeMarkers } from './markers';
 import type { Rect, Story, StoryHighlight } from './types';
 
-const MAX_ZOOM = 2.3;
+const FOLLOW_ZOOM = 2;
 /** Without streets there is little to see up close. */
-const MAX_ZOOM_WITHOUT_STREETS = 1.4;
+const FOLLOW_ZOOM_WITHOUT_STREETS = 1.4;
 const MIN_FOCUS_EXTENT_M = 100;
 /** Leaves room for half a pin beside the route. */
 const ROUTE_MARGIN = 28;
-const MEDIA_MARGIN = 12;
+const MEDIA_MARGIN = 8;
 /** The space below a picture for its caption. */
 export const CAPTION_HEIGHT = 28;
-const HIGHLIGHT_MARKER_SIZE = 24;
+const MIN_PIN_SIZE = 18;
+const MAX_PIN_SIZE = 52;
+const HIGHLIGHT_MARKER_SIZE = 22;
 const MIN_STAGE_LENGTH = 80;
 
 export interface Viewport extends Size {
@@ -87,13 +90,20 @@ function planCameraPath(story: Story, map: StoryMap | null, viewport: Viewport):
   if (story.origin === null) {
     return { opening: overview, samples: [overview, overview], closing, durationS };
   }
-  const maxZoom = map?.hasStreetDetail ? MAX_ZOOM : MAX_ZOOM_WITHOUT_STREETS;
+  const zoom = map?.hasStreetDetail ? FOLLOW_ZOOM : FOLLOW_ZOOM_WITHOUT_STREETS;
   return {
     opening: map ? fitCamera(map.wideView.focus, viewport.stage) : overview,
-    samples: planFollowCamera(story, focus, routeArea, maxZoom),
+    samples: planFollowCamera(story, focus, routeArea, zoom),
     closing,
     durationS,
   };
+}
+
+/** Pins shrink as they grow in number, so that they never bury the route under `camera`. */
+function computePinSize(story: Story, camera: Camera): number {
+  const routeSize = getLongerSide(computeFocus(story)) * camera.scale;
+  const size = routeSize * Math.min(0.17, 0.42 / Math.sqrt(story.segments.length));
+  return Math.round(clamp(size, MIN_PIN_SIZE, MAX_PIN_SIZE));
 }
 
 function layoutMarkers(
@@ -102,16 +112,22 @@ function layoutMarkers(
   area: Rect,
 ): Pick<StoryLayout, 'pins' | 'highlightMarkers'> {
   const { segments, keyframes } = story;
-  const stageLength = Math.min(area.width, area.height);
-  const pinSize = Math.round(clamp(stageLength / (6 + segments.length / 4), 28, 52));
+  const pinSize = computePinSize(story, camera);
   const highlights = story.highlights.flatMap(({ kind, markerProgress }) =>
     markerProgress === null ? [] : [{ kind, progress: markerProgress }],
   );
   const requests = [
-    ...segments.map(({ progress }) => ({ progress, size: pinSize })),
-    ...highlights.map(({ progress }) => ({ progress, size: HIGHLIGHT_MARKER_SIZE })),
-  ].map(({ progress, size }) => ({ anchor: sampleRoute(keyframes, progress).head, size }));
-  const markers = placeMarkers(requests, camera, area);
+    ...segments.map(({ progress }) => ({ progress, size: pinSize, isCallout: false })),
+    ...highlights.map(({ progress }) => ({
+      progress,
+      size: HIGHLIGHT_MARKER_SIZE,
+      isCallout: true,
+    })),
+  ].map(({ progress, ...request }) => ({
+    ...request,
+    anchor: sampleRoute(keyframes, progress).head,
+  }));
+  const markers = placeMarkers(requests, keyframes, camera, area);
   return {
     pins: markers.slice(0, segments.length),
     highlightMarkers: highlights.map(({ kind }, index) => ({

@@ -1,5 +1,6 @@
 import { createFormatter } from '@core/format/formatter';
 import { buildActivity, buildRoute } from '@test/builders';
+import { buildActivityForRoute, buildRouteFromLegs } from '@test/routeBuilders';
 import { buildMedia, buildTestStory } from '@test/storyBuilders';
 
 import { computeFrame } from './frame';
@@ -34,6 +35,20 @@ describe('describeElevation', () => {
       key: 'altitude',
       values: { value: '500', unit: 'm' },
     });
+  });
+
+  it('claims no ascent on a downhill day', () => {
+    const skiRoute = buildRouteFromLegs([
+      { durationS: 300, northM: 1500, climbM: 400 },
+      { durationS: 240, northM: -2000, climbM: -400 },
+    ]);
+    const skiStory = buildTestStory({
+      route: skiRoute,
+      activity: buildActivityForRoute(skiRoute, { sport: 'snow' }),
+    });
+    expect(describeElevation(skiStory, computeFrame(skiStory, 30), formatter)?.key).toBe(
+      'altitude',
+    );
   });
 
   it('gives the ascent at the end', () => {

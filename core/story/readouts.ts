@@ -56,7 +56,9 @@ export function describeElevation(
   formatter: Formatter,
 ): StripReadout | null {
   const { ascentM } = story.activity;
-  if (frame.phase === 'outro' && ascentM !== null) {
+  // On a downhill day the lifts did the climbing.
+  const isDownhillDay = story.highlights.some(({ kind }) => kind === 'descent');
+  if (frame.phase === 'outro' && ascentM !== null && !isDownhillDay) {
     return { key: 'ascent', values: { ...formatter.formatElevation(ascentM) } };
   }
   if (frame.altitudeM === null) return null;

@@ -20,16 +20,17 @@ export interface RouteStroke {
 
 /** The route that is still to come. */
 export const UPCOMING_STROKES: RouteStroke[] = [
-  { edgeKind: 'moving', color: colors.accent, width: 1.5, opacity: 0.3 },
-  { edgeKind: 'lift', color: colors.accent, width: 1, opacity: 0.14 },
+  { edgeKind: 'moving', color: colors.accent, width: 1.75, opacity: 0.4 },
+  { edgeKind: 'lift', color: colors.accent, width: 1, opacity: 0.18 },
+  { edgeKind: 'crossing', color: colors.accent, width: 1.75, opacity: 0.3, dashes: [0.1, 7] },
 ];
 
 /** The route behind the head, bottom first. Translucent strokes form the glow; a blur costs more. */
 export const DRAWN_STROKES: RouteStroke[] = [
   { edgeKind: 'crossing', color: colors.accent, width: 2.5, opacity: 0.75, dashes: [0.1, 7] },
   { edgeKind: 'lift', color: colors.accent, width: 1.5, opacity: 0.42 },
-  { edgeKind: 'moving', color: colors.accent, width: 15, opacity: 0.07 },
-  { edgeKind: 'moving', color: colors.accent, width: 8, opacity: 0.14 },
+  { edgeKind: 'moving', color: colors.accent, width: 16, opacity: 0.08 },
+  { edgeKind: 'moving', color: colors.accent, width: 9, opacity: 0.16 },
   { edgeKind: 'moving', color: colors.accent, width: 3.5, opacity: 1 },
 ];
 

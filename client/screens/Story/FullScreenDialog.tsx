@@ -6,7 +6,6 @@ import { IconButton } from '@/components/IconButton';
 import { colors } from '@core/theme/colors';
 import { sizes, spacing } from '@core/theme/metrics';
 
-
 import { PlayerText } from './PlayerText';
 import type { PlayerMetrics } from './usePlayerMetrics';
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-
 import { BUTTON_COLORS, type ButtonVariant } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { PressableScale, type PressableScaleProps } from '@/components/PressableScale';

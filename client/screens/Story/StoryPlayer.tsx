@@ -1,7 +1,6 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
-
 import { useSettings } from '@/features/settings/queries';
 import { usePlayback } from '@/features/story/usePlayback';
 import type { LoadedStory } from '@/features/story/useStoryInput';

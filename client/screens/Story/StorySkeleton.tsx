@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Skeleton } from '@/components/Skeleton';
 import { radii, sizes, spacing } from '@core/theme/metrics';
 
-
 import type { PlayerMetrics } from './usePlayerMetrics';
 
 /** The shapes of the opening title and the controls, which replace it. */

@@ -36,8 +36,9 @@ export interface DashboardHeights {
 }
 
 export interface EndCardHeights {
+  /** The row above the gallery. Without a gallery, the highlights take its place. */
   highlights: number;
-  thumbnail: number;
+  lastRow: number;
   padding: number;
   total: number;
 }
@@ -87,7 +88,12 @@ export function getEndCardHeights(
   { isShort, fontScale }: PlayerMetrics,
 ): EndCardHeights {
   const padding = isShort ? spacing.sm : spacing.md;
-  const highlights = story.highlights.length > 0 ? 38 * fontScale + padding : 0;
-  const thumbnail = isShort || story.media.length === 0 ? sizes.touchTarget : sizes.thumbnail;
-  return { highlights, thumbnail, padding, total: highlights + thumbnail + 2 * padding };
+  const hasHighlights = story.highlights.length > 0;
+  const hasGallery = story.media.length > 0;
+  const highlights = hasGallery && hasHighlights ? 38 * fontScale + padding : 0;
+  const lastRow = Math.max(
+    isShort || !hasGallery ? sizes.touchTarget : sizes.thumbnail,
+    38 * fontScale,
+  );
+  return { highlights, lastRow, padding, total: highlights + lastRow + 2 * padding };
 }

@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-
 import { playHaptic } from '@/components/haptics';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';

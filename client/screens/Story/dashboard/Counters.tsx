@@ -11,7 +11,6 @@ import { computeFrame } from '@core/story/frame';
 import { describeCounters } from '@core/story/readouts';
 import { colors } from '@core/theme/colors';
 
-
 import { PlayerText } from '../PlayerText';
 import { MAX_FONT_SCALE } from '../usePlayerMetrics';
 

@@ -10,7 +10,6 @@ import { getScrubPositionS } from '@core/story/timeline';
 import { colors } from '@core/theme/colors';
 import { sizes } from '@core/theme/metrics';
 
-
 import { ProgressReveal } from './ProgressReveal';
 
 const THUMB_SIZE = 16;

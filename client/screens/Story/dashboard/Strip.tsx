@@ -8,7 +8,6 @@ import { buildStripGeometry } from '@core/story/strip';
 import { getScrubPositionS } from '@core/story/timeline';
 import { colors } from '@core/theme/colors';
 
-
 import { ProgressReveal } from './ProgressReveal';
 
 const LINE_PROPS = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' } as const;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-
 import { Icon, type IconName } from '@/components/Icon';
 import { useFormatter } from '@/features/settings/useFormatter';
 import { useReadoutFrame } from '@/features/story/useFrameState';

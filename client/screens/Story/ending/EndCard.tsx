@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-
-import { IconButton } from '@/components/IconButton';
+import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
+import { PressableScale } from '@/components/PressableScale';
 import { useFrameField } from '@/features/story/useFrameState';
 import type { Playhead } from '@/features/story/usePlayback';
-import { spacing } from '@core/theme/metrics';
+import { colors } from '@core/theme/colors';
+import { radii, spacing } from '@core/theme/metrics';
 
 import { PlayerButton } from '../PlayerButton';
+import { PlayerText } from '../PlayerText';
 import { getDashboardHeights, getEndCardHeights, type PlayerMetrics } from '../usePlayerMetrics';
 import { Gallery } from './Gallery';
 import { Highlights } from './Highlights';
@@ -37,37 +39,58 @@ export function EndCard({
   const heights = getEndCardHeights(story, metrics);
   const bottom = getDashboardHeights(story, metrics).total + spacing.sm;
   const hasGallery = story.media.length > 0;
-  const posterProps = {
-    icon: 'smartphone',
-    label: t('poster.share'),
-    onPress: onSharePoster,
-  } as const;
+  const highlights = <Highlights highlights={story.highlights} />;
+  const label = t('poster.share');
 
   return (
-    <Animated.View style={[styles.card, { bottom }, fadeStyle]}>
-      <Panel style={{ height: heights.total, padding: heights.padding }}>
-        <Highlights highlights={story.highlights} height={heights.highlights} />
-        <View style={[styles.row, { height: heights.thumbnail }]}>
-          {hasGallery && (
-            <Gallery story={story} thumbnailSize={heights.thumbnail} onOpenMedia={onOpenMedia} />
-          )}
-          {hasGallery && metrics.isNarrow ? (
-            <IconButton {...posterProps} />
-          ) : (
-            <PlayerButton
-              {...posterProps}
-              variant="secondary"
-              style={!hasGallery && styles.wideButton}
-            />
-          )}
-        </View>
-      </Panel>
+    <Animated.View style={[styles.card, { bottom, height: heights.total }, fadeStyle]}>
+      {hasGallery || story.highlights.length > 0 ? (
+        <Panel style={{ padding: heights.padding }}>
+          {hasGallery && <View style={{ height: heights.highlights }}>{highlights}</View>}
+          <View style={[styles.row, { height: heights.lastRow }]}>
+            {hasGallery ? (
+              <Gallery story={story} thumbnailSize={heights.lastRow} onOpenMedia={onOpenMedia} />
+            ) : (
+              <View style={styles.highlights}>{highlights}</View>
+            )}
+            <PressableScale aria-label={label} onPress={onSharePoster} style={styles.tile}>
+              {!metrics.isNarrow && <Icon name="smartphone" size={18} />}
+              <PlayerText
+                variant="captionStrong"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1}
+                style={styles.tileLabel}
+              >
+                {label}
+              </PlayerText>
+            </PressableScale>
+          </View>
+        </Panel>
+      ) : (
+        <PlayerButton
+          icon="smartphone"
+          label={label}
+          variant="secondary"
+          onPress={onSharePoster}
+          style={styles.button}
+        />
+      )}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { position: 'absolute', left: spacing.sm, right: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  wideButton: { flex: 1 },
+  card: { position: 'absolute', left: spacing.sm, right: spacing.sm, justifyContent: 'center' },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  highlights: { flex: 1, justifyContent: 'center' },
+  tile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.sm,
+    backgroundColor: colors.control,
+  },
+  tileLabel: { width: 44, lineHeight: 15 },
+  button: { alignSelf: 'center' },
 });

@@ -6,7 +6,6 @@ import { PressableScale } from '@/components/PressableScale';
 import type { Story } from '@core/story/types';
 import { radii, spacing } from '@core/theme/metrics';
 
-
 import { ClipBadge } from '../media/ClipBadge';
 import { StoryImage } from '../media/StoryImage';
 

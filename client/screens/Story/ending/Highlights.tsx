@@ -12,21 +12,15 @@ import type { StoryHighlight } from '@core/story/types';
 import { colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
 
-
 import { PlayerText } from '../PlayerText';
 import { MAX_FONT_SCALE } from '../usePlayerMetrics';
 
-interface HighlightsProps {
-  highlights: StoryHighlight[];
-  height: number;
-}
-
 /** Each icon is also the highlight's marker on the route. */
-export function Highlights({ highlights, height }: HighlightsProps): ReactElement {
+export function Highlights({ highlights }: { highlights: StoryHighlight[] }): ReactElement {
   const { t } = useTranslation('story');
   const formatter = useFormatter();
   return (
-    <View style={[styles.row, { height }]}>
+    <View style={styles.row}>
       {highlights.map((highlight) => {
         const { key, icon, quantity } = describeHighlight(highlight, formatter);
         const label = t(`highlights.${key}`);

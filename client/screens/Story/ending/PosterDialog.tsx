@@ -11,11 +11,10 @@ import type { StoryInput } from '@core/story/input';
 import { colors } from '@core/theme/colors';
 import { radii, spacing } from '@core/theme/metrics';
 
-
 import { FullScreenDialog, getDialogContentHeight } from '../FullScreenDialog';
 import { PlayerText } from '../PlayerText';
 import type { PlayerMetrics } from '../usePlayerMetrics';
-import { Poster, POSTER_ASPECT_RATIO } from './Poster';
+import { Poster, POSTER_SIZE } from './Poster';
 
 const FOOTER_HEIGHT = 96;
 
@@ -39,20 +38,16 @@ export function PosterDialog({
   const card = useMemo(() => buildPreviewCard(activity, route, units), [activity, route, units]);
 
   const maxHeight = getDialogContentHeight(metrics) - FOOTER_HEIGHT * metrics.fontScale;
-  const maxWidth = Math.min(metrics.width - 2 * metrics.gutter, maxHeight * POSTER_ASPECT_RATIO);
-  // A multiple of 9 gives whole points on both sides, and so an exact 9:16 image.
-  const width = Math.floor(maxWidth / 9) * 9;
+  const scale = Math.min(
+    (metrics.width - 2 * metrics.gutter) / POSTER_SIZE.width,
+    maxHeight / POSTER_SIZE.height,
+  );
 
   return (
     <FullScreenDialog title={t('poster.title')} metrics={metrics} onClose={onClose}>
       <View style={styles.preview}>
-        <View style={styles.frame}>
-          <Poster
-            ref={posterRef}
-            card={card}
-            title={card.place || getTitle(activity)}
-            width={width}
-          />
+        <View style={[styles.frame, { transform: [{ scale }] }]}>
+          <Poster ref={posterRef} card={card} title={card.place || getTitle(activity)} />
         </View>
       </View>
       <View style={[styles.footer, { paddingHorizontal: metrics.gutter }]}>
@@ -79,6 +74,7 @@ export function PosterDialog({
 const styles = StyleSheet.create({
   preview: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   frame: {
+    position: 'absolute',
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: radii.lg,

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-
 import { useFormatter } from '@/features/settings/useFormatter';
 import type { LocalStoryInput } from '@/features/story/loadStoryInput';
 import { useFrameField } from '@/features/story/useFrameState';

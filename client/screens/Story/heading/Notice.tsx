@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-
 import { Banner } from '@/components/Banner';
 import { PhotoAccessBanner } from '@/features/photos/PhotoAccessBanner';
 import { usePhotoAccessQuery } from '@/features/photos/queries';

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-
 import { SportIcon } from '@/components/SportIcon';
 import { useFormatter } from '@/features/settings/useFormatter';
 import { useFrameField } from '@/features/story/useFrameState';
@@ -12,10 +11,9 @@ import { useActivityTitle } from '@/locales/useActivityTitle';
 import { colors, sportColors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
 
+import { fitTitle } from '../fitTitle';
 import { PlayerText } from '../PlayerText';
 import type { PlayerMetrics } from '../usePlayerMetrics';
-
-const MAX_LARGE_TITLE_LENGTH = 18;
 
 interface OpeningTitleProps {
   playhead: Playhead;
@@ -33,7 +31,6 @@ export function OpeningTitle({ playhead, metrics }: OpeningTitleProps): ReactEle
   if (useFrameField(playhead, 'phase') !== 'intro') return null;
 
   const { gutter, bottomPadding, playButtonSize, isShort } = metrics;
-  const isLarge = !isShort && title.length <= MAX_LARGE_TITLE_LENGTH;
   const bottom = bottomPadding + playButtonSize + (isShort ? spacing.lg : spacing.xxl);
   return (
     <Animated.View
@@ -50,7 +47,7 @@ export function OpeningTitle({ playhead, metrics }: OpeningTitleProps): ReactEle
         variant="display"
         numberOfLines={3}
         maxFontSizeMultiplier={1}
-        style={isLarge && styles.large}
+        style={fitTitle(title, metrics.width - 2 * gutter)}
       >
         {title}
       </PlayerText>
@@ -65,5 +62,4 @@ const styles = StyleSheet.create({
   container: { position: 'absolute', pointerEvents: 'none' },
   sport: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   sportName: { fontSize: 14, lineHeight: 20, letterSpacing: 2 },
-  large: { fontSize: 50, lineHeight: 66 },
 });

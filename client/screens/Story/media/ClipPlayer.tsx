@@ -4,7 +4,6 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-
 import { Banner } from '@/components/Banner';
 import { useServices } from '@/platform/ServicesContext';
 import { spacing } from '@core/theme/metrics';

@@ -13,7 +13,6 @@ import type { Story } from '@core/story/types';
 import { colors } from '@core/theme/colors';
 import { sizes, spacing } from '@core/theme/metrics';
 
-
 import { FullScreenDialog, getDialogContentHeight } from '../FullScreenDialog';
 import { PlayerText } from '../PlayerText';
 import type { PlayerMetrics } from '../usePlayerMetrics';

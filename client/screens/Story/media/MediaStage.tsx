@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
-
 import { useFrameField } from '@/features/story/useFrameState';
 import type { Playback } from '@/features/story/usePlayback';
 import type { StoryLayout } from '@core/story/layout';
-
 
 import { SegmentView } from './SegmentView';
 import type { CameraValue } from '../scene/useCamera';

@@ -2,7 +2,7 @@ import { useVideoPlayer, type VideoPlayer, VideoView } from 'expo-video';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useReadoutFrame } from '@/features/story/useFrameState';
+import { useFrameField, useReadoutFrame } from '@/features/story/useFrameState';
 import type { Playback } from '@/features/story/usePlayback';
 import { useServices } from '@/platform/ServicesContext';
 
@@ -21,9 +21,13 @@ function startClip(player: VideoPlayer, rate: number): void {
 
 /** Keeps the clip on the story's clock through pauses, scrubbing and changes of speed. */
 function ClipClock({ player, playback }: { player: VideoPlayer; playback: Playback }): null {
-  const rate = playback.isPlaying ? playback.speed : 0;
-  const { segmentTimeS } = useReadoutFrame(playback.playhead);
-  useEffect(() => synchronizeClip(player, segmentTimeS, rate), [player, segmentTimeS, rate]);
+  const { playhead, isPlaying, speed } = playback;
+  const rate = isPlaying ? speed : 0;
+  const frame = useReadoutFrame(playhead);
+  // The readout lags the picture, so at first it can still be in the previous segment.
+  const isCurrent = frame.segmentIndex === useFrameField(playhead, 'segmentIndex');
+  const timeS = isCurrent ? frame.segmentTimeS : 0;
+  useEffect(() => synchronizeClip(player, timeS, rate), [player, timeS, rate]);
   return null;
 }
 

@@ -9,7 +9,6 @@ import type { Story } from '@core/story/types';
 import { colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
 
-
 import { PlayerText } from '../PlayerText';
 import { useIsMissing } from './StoryImage';
 

@@ -16,7 +16,6 @@ import type { Rect } from '@core/story/types';
 import { colors } from '@core/theme/colors';
 import { radii } from '@core/theme/metrics';
 
-
 import { ClipBadge } from './ClipBadge';
 import { MutedClip } from './MutedClip';
 import { SegmentCaption } from './SegmentCaption';

@@ -5,7 +5,6 @@ import { AssetImage } from '@/features/photos/AssetImage';
 import type { StoryMedia } from '@core/story/input';
 import { colors } from '@core/theme/colors';
 
-
 /** The ids of the assets that were deleted from the library. */
 export const MissingMediaContext = createContext<ReadonlySet<string>>(new Set());
 

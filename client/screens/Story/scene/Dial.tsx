@@ -14,7 +14,6 @@ import type { StoryLayout } from '@core/story/layout';
 import { describeCounters } from '@core/story/readouts';
 import { colors } from '@core/theme/colors';
 
-
 import { PlayerText } from '../PlayerText';
 import type { CameraValue } from './useCamera';
 

@@ -14,11 +14,15 @@ import { computeMapDimming } from '@core/story/mediaAnimation';
 import { colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
 
-
 import { PlayerText } from '../PlayerText';
 import { LEGEND_HEIGHT } from '../useStoryLayout';
 
 const MAX_SCALE_BAR_WIDTH = 56;
+
+/** OpenStreetMap must be credited on the map itself. The Credits screen lists every source. */
+function getMainCredit({ attribution }: StoryMap): string {
+  return attribution.split(' · ').find((credit) => credit.includes('OpenStreetMap')) ?? attribution;
+}
 
 interface LegendProps {
   playhead: Playhead;
@@ -69,7 +73,7 @@ export function Legend({ playhead, layout, map, gutter }: LegendProps): ReactEle
         maxFontSizeMultiplier={1}
         style={[styles.text, styles.attribution]}
       >
-        {map.attribution}
+        {getMainCredit(map)}
       </PlayerText>
     </Animated.View>
   );

@@ -13,7 +13,6 @@ import type { StoryLayout } from '@core/story/layout';
 import { computeRouteLayerOpacity } from '@core/story/mapLayers';
 import { colors } from '@core/theme/colors';
 
-
 import { LayerView } from './LayerView';
 import type { CameraValue } from './useCamera';
 

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type AnimatedStyle, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Size } from '@core/geo/types';
-import { getMarkerCenter, type Marker } from '@core/story/markers';
+import { getLeader, getMarkerCenter, type Marker } from '@core/story/markers';
+import { colors } from '@core/theme/colors';
 
 import type { CameraValue } from './useCamera';
 
@@ -22,11 +23,25 @@ export function MarkerView(props: MarkerViewProps): ReactElement {
     const { x, y } = getMarkerCenter(camera.get(), marker);
     return { transform: [{ translateX: x - width / 2 }, { translateY: y - height / 2 }] };
   });
+  const leader = getLeader(marker);
   return (
     <Animated.View
       aria-hidden={!isPressable}
       style={[styles.marker, !isPressable && styles.inert, { width, height }, positionStyle, style]}
     >
+      {leader && (
+        <View
+          style={[
+            styles.leader,
+            {
+              width: leader.length,
+              transform: [{ rotate: `${leader.angleRad}rad` }, { translateX: leader.length / 2 }],
+            },
+          ]}
+        >
+          <View style={styles.leaderEnd} />
+        </View>
+      )}
       {children}
     </Animated.View>
   );
@@ -35,4 +50,14 @@ export function MarkerView(props: MarkerViewProps): ReactElement {
 const styles = StyleSheet.create({
   marker: { position: 'absolute', top: 0, left: 0, alignItems: 'center', justifyContent: 'center' },
   inert: { pointerEvents: 'none' },
+  leader: { position: 'absolute', height: 1, pointerEvents: 'none', backgroundColor: colors.text },
+  leaderEnd: {
+    position: 'absolute',
+    top: -2,
+    right: -2.5,
+    width: 5,
+    height: 5,
+    borderRadius: 2.5,
+    backgroundColor: colors.text,
+  },
 });

@@ -11,13 +11,14 @@ import type { StoryLayout } from '@core/story/layout';
 import { computePinOpacity } from '@core/story/mediaAnimation';
 import { describeMoment } from '@core/story/readouts';
 import { colors } from '@core/theme/colors';
-import { radii, sizes } from '@core/theme/metrics';
-
+import { sizes } from '@core/theme/metrics';
 
 import { MarkerView } from './MarkerView';
 import type { CameraValue } from './useCamera';
 import { StoryImage } from '../media/StoryImage';
 
+const BORDER_WIDTH = 1.5;
+const CORNER_RATIO = 0.2;
 
 interface PinsProps {
   playhead: Playhead;
@@ -43,7 +44,10 @@ const Pin = memo(function Pin(props: PinProps): ReactElement {
     opacity: computePinOpacity(frame.get(), segmentIndex),
   }));
   const targetSize = Math.max(marker.size, sizes.touchTarget);
-  const printStyle = [styles.print, { width: marker.size, height: marker.size }];
+  const frameStyle = [
+    styles.frame,
+    { width: marker.size, height: marker.size, borderRadius: marker.size * CORNER_RATIO },
+  ];
 
   return (
     <MarkerView
@@ -60,9 +64,12 @@ const Pin = memo(function Pin(props: PinProps): ReactElement {
         onPress={() => onOpenMedia(mediaIndex)}
         style={styles.target}
       >
-        {mediaIndices.length > 1 && <View style={[printStyle, styles.stack]} />}
-        <View style={printStyle}>
-          <StoryImage media={story.media[mediaIndex]} style={styles.image} />
+        {mediaIndices.length > 1 && <View style={[frameStyle, styles.stack]} />}
+        <View style={frameStyle}>
+          <StoryImage
+            media={story.media[mediaIndex]}
+            style={[styles.image, { borderRadius: marker.size * CORNER_RATIO - BORDER_WIDTH }]}
+          />
         </View>
       </PressableScale>
     </MarkerView>
@@ -84,9 +91,8 @@ export function Pins(props: PinsProps): ReactElement {
 
 const styles = StyleSheet.create({
   target: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
-  print: {
-    padding: 1.5,
-    borderRadius: radii.sm,
+  frame: {
+    padding: BORDER_WIDTH,
     backgroundColor: colors.text,
     boxShadow: '0 2px 8px rgba(0, 0, 0, 0.6)',
   },
@@ -95,5 +101,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.textMuted,
     transform: [{ rotate: '10deg' }],
   },
-  image: { flex: 1, borderRadius: radii.sm - 1.5 },
+  image: { flex: 1 },
 });

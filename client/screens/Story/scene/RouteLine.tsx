@@ -17,28 +17,21 @@ import {
   UPCOMING_STROKES,
 } from '@core/story/routeStyle';
 
-
 import type { CameraValue } from './useCamera';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** A native path keeps its previous shape when given an empty string. */
-const EMPTY_PATH = 'M0 0';
-
 function Stroke({
   paths,
   stroke,
-  testID,
 }: {
   paths: DerivedValue<RoutePaths>;
   stroke: RouteStroke;
-  testID: string;
 }): ReactElement {
   const { edgeKind, color, width, opacity, dashes } = stroke;
-  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[edgeKind] || EMPTY_PATH }));
+  const animatedProps = useAnimatedProps(() => ({ d: paths.get()[edgeKind] }));
   return (
     <AnimatedPath
-      testID={testID}
       animatedProps={animatedProps}
       fill="none"
       stroke={color}
@@ -80,16 +73,10 @@ export function RouteLine({
     return buildRoutePaths(keyframes, start, end, camera.get(), { width, height });
   });
 
-  const renderStrokes = (
-    name: string,
-    paths: DerivedValue<RoutePaths>,
-    strokes: RouteStroke[],
-  ): ReactElement[] =>
+  const renderStrokes = (paths: DerivedValue<RoutePaths>, strokes: RouteStroke[]): ReactElement[] =>
     strokes
       .filter(({ edgeKind }) => keyframes.some((keyframe) => keyframe.edgeKind === edgeKind))
-      .map((stroke, index) => (
-        <Stroke key={index} testID={`route-${name}`} paths={paths} stroke={stroke} />
-      ));
+      .map((stroke, index) => <Stroke key={index} paths={paths} stroke={stroke} />);
 
   return (
     <View aria-hidden style={styles.container}>
@@ -98,9 +85,9 @@ export function RouteLine({
         height={height}
         viewBox={`0 0 ${width * PATH_UNITS_PER_POINT} ${height * PATH_UNITS_PER_POINT}`}
       >
-        {renderStrokes('upcoming', upcoming, UPCOMING_STROKES)}
-        {renderStrokes('drawn', drawn, DRAWN_STROKES)}
-        {renderStrokes('highlight', highlighted, [HIGHLIGHT_STROKE])}
+        {renderStrokes(upcoming, UPCOMING_STROKES)}
+        {renderStrokes(drawn, DRAWN_STROKES)}
+        {renderStrokes(highlighted, [HIGHLIGHT_STROKE])}
       </Svg>
     </View>
   );

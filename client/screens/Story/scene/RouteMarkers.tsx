@@ -12,7 +12,6 @@ import { routeColors } from '@core/story/routeStyle';
 import { colors } from '@core/theme/colors';
 import { radii } from '@core/theme/metrics';
 
-
 import { MarkerView } from './MarkerView';
 import type { CameraValue } from './useCamera';
 

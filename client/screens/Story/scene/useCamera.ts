@@ -4,7 +4,6 @@ import type { Playhead } from '@/features/story/usePlayback';
 import { type Camera, computeCamera } from '@core/story/camera';
 import type { StoryLayout } from '@core/story/layout';
 
-
 export type CameraValue = DerivedValue<Camera>;
 
 export function useCamera({ positionS }: Playhead, { cameraPath }: StoryLayout): CameraValue {
