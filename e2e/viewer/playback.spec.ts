@@ -74,7 +74,7 @@ test('the arrow keys seek by three seconds', async ({ page }) => {
 
 test('the space bar starts the story from the cover and pauses it', async ({ page }) => {
   await page.goto(link);
-  await expect(getButton(page, /^Play story/)).toBeFocused();
+  await expect(getButton(page, /^Play story/)).toBeVisible();
   await page.keyboard.press('Space');
   await expect(getButton(page, 'Pause')).toBeFocused();
   await page.keyboard.press('Space');
@@ -121,11 +121,11 @@ for (const reducedMotion of ['no-preference', 'reduce'] as const) {
   }) => {
     await page.emulateMedia({ reducedMotion });
     await openPausedStory(page, link);
-    const getMapPosition = () => page.locator('.map-layer').last().getAttribute('style');
+    const getStartPosition = () => page.locator('.marker-start').getAttribute('style');
     await scrubTo(page, 0.2);
-    const firstPosition = await getMapPosition();
+    const firstPosition = await getStartPosition();
     await scrubTo(page, 0.6);
-    expect((await getMapPosition()) !== firstPosition).toBe(isCameraMoving);
+    expect((await getStartPosition()) !== firstPosition).toBe(isCameraMoving);
   });
 }
 

@@ -59,6 +59,11 @@ ul {
   color: var(--color-accent);
 }
 
+.wordmark {
+  font-size: clamp(0.6875rem, 1.1vw, 0.875rem);
+  letter-spacing: 0.18em;
+}
+
 .fill {
   position: absolute;
   inset: 0;

@@ -1,8 +1,8 @@
 import './MediaImage.css';
 
 import { useState, type ReactElement } from 'react';
-import { Image as ImageIcon } from 'react-feather';
 
+import { Icon } from './Icon';
 import { useMediaResource } from '../playback/hooks';
 import type { Priority } from '../share/MediaLoader';
 
@@ -33,7 +33,7 @@ export function MediaImage({ mediaId, priority, isLarge = false }: MediaImagePro
   const isLoading = resource.status === 'loading';
   return (
     <span className="fill media-placeholder text-caption secondary" data-loading={isLoading}>
-      <ImageIcon size={isLarge ? 28 : 16} strokeWidth={1.5} aria-hidden />
+      <Icon name="image" size={isLarge ? 28 : 16} strokeWidth={1.5} />
       {isLarge && (isLoading ? 'Developing…' : 'This picture couldn’t be loaded')}
     </span>
   );

@@ -1,13 +1,13 @@
 import './MediaThumbnail.css';
 
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Play } from 'react-feather';
 
 import { formatDuration } from '@core/format/formatter';
 
 import { MediaImage } from './MediaImage';
 import { usePlayer } from '../playback/PlayerContext';
 import { formatMediaLabel } from '../strings';
+import { Icon } from './Icon';
 
 /** A square that opens one item of `story.media`, and downloads it only while it is on screen. */
 export function MediaThumbnail({ mediaIndex }: { mediaIndex: number }): ReactElement {
@@ -35,7 +35,7 @@ export function MediaThumbnail({ mediaIndex }: { mediaIndex: number }): ReactEle
       {isOnScreen && <MediaImage mediaId={id} priority="upcoming" />}
       {durationS !== null && (
         <span className="thumbnail-badge text-number-small">
-          <Play size={9} fill="currentColor" aria-hidden />
+          <Icon name="play" size={9} fill="currentColor" />
           {formatDuration(durationS)}
         </span>
       )}

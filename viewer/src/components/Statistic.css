@@ -4,4 +4,5 @@
 
 .statistic-unit {
   margin-left: 3px;
+  line-height: 1;
 }

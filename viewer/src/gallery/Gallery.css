@@ -28,7 +28,7 @@
 
 .gallery-grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(clamp(88px, 22vw, 300px), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(clamp(88px, 16vw, 220px), 1fr));
   align-content: start;
   gap: clamp(6px, 1vw, var(--space-md));
   margin: calc(-1 * var(--space-xs));

@@ -1,13 +1,13 @@
 import './Gallery.css';
 
 import { useEffect, useRef, type ReactElement } from 'react';
-import { Grid, X } from 'react-feather';
 
 import { actions as actionStrings } from '@/locales/en/common.json';
 import { media as mediaStrings } from '@/locales/en/story.json';
 
 import { Lightbox } from './Lightbox';
 import { IconButton } from '../components/Button';
+import { Icon } from '../components/Icon';
 import { MediaThumbnail } from '../components/MediaThumbnail';
 import { usePlayer } from '../playback/PlayerContext';
 import { formatMediaLabel } from '../strings';
@@ -36,7 +36,7 @@ export function Gallery({ mediaIndex, onClose }: GalleryProps): ReactElement {
         </h2>
         {!isGrid && (
           <IconButton label="Show all" onClick={() => openGallery(null)}>
-            <Grid size={17} aria-hidden />
+            <Icon name="grid" size={17} />
           </IconButton>
         )}
         <IconButton
@@ -44,7 +44,7 @@ export function Gallery({ mediaIndex, onClose }: GalleryProps): ReactElement {
           label={actionStrings.close}
           onClick={() => dialogRef.current?.close()}
         >
-          <X size={20} aria-hidden />
+          <Icon name="x" size={20} />
         </IconButton>
       </header>
       {isGrid ? (

@@ -1,11 +1,11 @@
 import { useEffect, useRef, type PointerEvent, type ReactElement } from 'react';
-import { ChevronLeft, ChevronRight } from 'react-feather';
 
 import { media as mediaStrings } from '@/locales/en/story.json';
 import { getAspectRatio } from '@core/story/collage';
 import { describeMoment } from '@core/story/readouts';
 
 import { IconButton } from '../components/Button';
+import { Icon } from '../components/Icon';
 import { MediaImage } from '../components/MediaImage';
 import { useClipSource } from '../components/useClipSource';
 import { usePlayer } from '../playback/PlayerContext';
@@ -74,13 +74,13 @@ export function Lightbox({ mediaIndex }: { mediaIndex: number }): ReactElement {
       <footer className="lightbox-footer">
         {media.length > 1 && (
           <IconButton label={mediaStrings.previous} onClick={() => moveBy(-1)}>
-            <ChevronLeft size={20} aria-hidden />
+            <Icon name="chevron-left" size={20} />
           </IconButton>
         )}
         <p className="text-label secondary">{describeMoment(story, mediaIndex, formatter)}</p>
         {media.length > 1 && (
           <IconButton label={mediaStrings.next} onClick={() => moveBy(1)}>
-            <ChevronRight size={20} aria-hidden />
+            <Icon name="chevron-right" size={20} />
           </IconButton>
         )}
       </footer>

@@ -1,22 +1,22 @@
 import './Controls.css';
 
 import type { ReactElement } from 'react';
-import { Grid, Maximize, Minimize, Pause, Play, RotateCcw } from 'react-feather';
 
 import { controls as controlStrings, media as mediaStrings } from '@/locales/en/story.json';
 import type { UnitSystem } from '@core/format/units';
 import { getEndPositionS } from '@core/story/timeline';
 
 import { IconButton } from '../components/Button';
+import { Icon } from '../components/Icon';
 import { usePlaybackState } from '../playback/hooks';
 import { usePlayer } from '../playback/PlayerContext';
 import { toggleFullscreen, useIsFullscreen } from '../playback/useFullscreen';
 import { interpolate } from '../strings';
 
 const ACTION_ICONS = {
-  play: <Play size={22} fill="currentColor" className="play-icon" aria-hidden />,
-  pause: <Pause size={22} fill="currentColor" strokeWidth={1} aria-hidden />,
-  replay: <RotateCcw size={22} aria-hidden />,
+  play: <Icon name="play" size={22} fill="currentColor" className="play-icon" />,
+  pause: <Icon name="pause" size={22} fill="currentColor" strokeWidth={1} />,
+  replay: <Icon name="rotate-ccw" size={22} />,
 };
 
 interface ControlsProps {
@@ -31,7 +31,6 @@ export function Controls({ onUnitsChange }: ControlsProps): ReactElement {
     return frame.positionS >= getEndPositionS(story) ? 'replay' : 'play';
   });
   const isFullscreen = useIsFullscreen();
-  const FullscreenIcon = isFullscreen ? Minimize : Maximize;
   const isMetric = formatter.units === 'km';
 
   return (
@@ -67,7 +66,7 @@ export function Controls({ onUnitsChange }: ControlsProps): ReactElement {
             aria-keyshortcuts="G"
             onClick={() => openGallery(null)}
           >
-            <Grid size={17} aria-hidden />
+            <Icon name="grid" size={17} />
           </IconButton>
         )}
         {document.fullscreenEnabled && (
@@ -76,7 +75,7 @@ export function Controls({ onUnitsChange }: ControlsProps): ReactElement {
             aria-keyshortcuts="F"
             onClick={toggleFullscreen}
           >
-            <FullscreenIcon size={17} aria-hidden />
+            <Icon name={isFullscreen ? 'minimize' : 'maximize'} size={17} />
           </IconButton>
         )}
       </div>

@@ -16,16 +16,16 @@
   container-type: size;
 }
 
-.cover-print {
+.cover-photo {
   position: relative;
-  width: min(100cqw, 100cqh * var(--aspect-ratio, 1.33));
+  width: min(100cqw, var(--max-height, 100cqh) * var(--aspect-ratio, 1.33));
   aspect-ratio: var(--aspect-ratio, 1.33);
   overflow: hidden;
   border-radius: var(--radius-md);
   box-shadow: 0 24px 60px var(--color-background);
 }
 
-.cover-print img {
+.cover-photo img {
   animation: develop 1.6s ease-out;
 }
 
@@ -44,16 +44,45 @@
   vector-effect: non-scaling-stroke;
 }
 
-.cover-print .cover-outline {
-  position: absolute;
-  right: var(--space-md);
-  bottom: var(--space-md);
-  width: clamp(56px, 20cqmin, 132px);
-  padding: var(--space-md);
-  border-radius: var(--radius-md);
-  background: var(--color-scrim);
-  stroke-width: 2;
-  filter: none;
+.cover-outline text {
+  font-size: 40px;
+  fill: var(--color-accent);
+  stroke: none;
+  text-anchor: middle;
+  dominant-baseline: central;
+}
+
+.cover-composition {
+  position: relative;
+  display: grid;
+  justify-items: center;
+  gap: 6cqh;
+}
+
+/* A tall area has room for the outline below the photo. */
+@container (aspect-ratio <= 0.8) {
+  .cover-photo {
+    --max-height: 62cqh;
+  }
+
+  .cover-photo + .cover-outline {
+    width: 28cqh;
+    stroke-width: 2.5;
+  }
+}
+
+@container (aspect-ratio > 0.8) {
+  .cover-photo + .cover-outline {
+    position: absolute;
+    right: var(--space-md);
+    bottom: var(--space-md);
+    width: clamp(56px, 20cqmin, 132px);
+    padding: var(--space-md);
+    border-radius: var(--radius-md);
+    background: var(--color-scrim);
+    stroke-width: 2;
+    filter: none;
+  }
 }
 
 .cover-details h1 {
@@ -73,11 +102,6 @@
 
 .cover-play {
   width: 100%;
-}
-
-.cover-play:focus-visible {
-  outline-color: color-mix(in srgb, var(--color-accent) 55%, transparent);
-  outline-offset: 3px;
 }
 
 .cover-notice {
@@ -112,10 +136,6 @@
 }
 
 @media (min-width: 900px) and (min-height: 560px) {
-  .cover-details {
-    margin-left: 3vw;
-  }
-
   .cover-details h1 {
     margin-bottom: var(--space-sm);
     font-size: clamp(2.5rem, 4.4vw, 4.5rem);

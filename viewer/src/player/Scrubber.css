@@ -25,7 +25,7 @@
   align-items: end;
   min-height: var(--size-touch-target);
   padding-bottom: 10px;
-  border-radius: var(--space-xs);
+  outline: none;
   cursor: pointer;
   touch-action: none;
 }
@@ -110,6 +110,11 @@
   border-radius: var(--radius-full);
   background: var(--color-text);
   transition: scale 0.15s;
+}
+
+.scrubber-slider:focus-visible .scrubber-thumb::before {
+  outline: 2px solid var(--color-text);
+  outline-offset: 3px;
 }
 
 .scrubber-slider:active .scrubber-thumb::before {

@@ -1,7 +1,6 @@
 import './Scrubber.css';
 
 import { useMemo, useRef, type PointerEvent, type ReactElement } from 'react';
-import { Heart, Triangle } from 'react-feather';
 
 import { controls as controlStrings, strip as stripStrings } from '@/locales/en/story.json';
 import { formatDuration } from '@core/format/formatter';
@@ -9,6 +8,7 @@ import { describeElevation, describeHeartRate } from '@core/story/readouts';
 import { buildStripGeometry, type StripGeometry } from '@core/story/strip';
 import { getScrubPositionS } from '@core/story/timeline';
 
+import { Icon } from '../components/Icon';
 import { useAnimatedRef, useOpacityRef, usePlaybackState } from '../playback/hooks';
 import { usePlayer } from '../playback/PlayerContext';
 import { interpolate } from '../strings';
@@ -25,13 +25,13 @@ function Readouts(): ReactElement {
     <p className="scrubber-readouts text-number-small">
       {elevation && (
         <span className="accent">
-          <Triangle size={9} fill="currentColor" aria-hidden />
+          <Icon name="triangle" size={9} fill="currentColor" />
           {interpolate(stripStrings[elevation.key], elevation.values)}
         </span>
       )}
       {heartRate && (
         <span className="scrubber-heart-rate secondary">
-          <Heart size={12} aria-hidden />
+          <Icon name="heart" size={12} />
           {interpolate(stripStrings[heartRate.key], heartRate.values)}
         </span>
       )}

@@ -31,7 +31,7 @@
 
 .story-footer::before {
   inset: -40px -64px -64px;
-  background: linear-gradient(transparent, var(--color-scrim) 44px, var(--color-background) 110px);
+  background: linear-gradient(transparent, var(--color-scrim) 36px, var(--color-background) 76px);
 }
 
 .story-header {
@@ -58,25 +58,6 @@
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
-}
-
-.story-title {
-  position: absolute;
-  inset: 0;
-  display: grid;
-  place-content: center;
-  gap: var(--space-xs);
-  padding: 0 var(--gutter) 16vh;
-  background: radial-gradient(ellipse at 50% 42%, var(--color-scrim), transparent 75%);
-  text-align: center;
-  text-wrap: balance;
-  overflow-wrap: anywhere;
-  pointer-events: none;
-  will-change: opacity;
-}
-
-.story-title .text-display {
-  font-size: clamp(2.125rem, 10vmin, 5.5rem);
 }
 
 .story-stage {
@@ -152,6 +133,14 @@
 
   .story-header .wordmark {
     top: 14px;
+  }
+
+  .story-stage {
+    margin: 0 calc(-1 * var(--space-md));
+  }
+
+  .story-footer {
+    padding-top: var(--space-lg);
   }
 
   .story-notice {

@@ -8,6 +8,7 @@ import { layoutStory } from '@core/story/layout';
 
 import { Controls } from './Controls';
 import { Counters } from './Counters';
+import { OpeningTitle } from './OpeningTitle';
 import { PrivacyNotice } from './PrivacyNotice';
 import { Scrubber } from './Scrubber';
 import { Summary } from './Summary';
@@ -41,21 +42,14 @@ export function StoryView({ manifest, onUnitsChange }: StoryViewProps): ReactEle
   );
 
   const headingRef = useOpacityRef((frame) => frame.overlayOpacity);
-  const titleRef = useOpacityRef((frame) => frame.titleOpacity);
-  const title = formatTitle(story.activity);
-  const subtitle = formatSubtitle(story.activity, formatter);
 
   return (
     <main className="story">
       {layout && <Scene layout={layout} map={map} />}
-      <div ref={titleRef} className="story-title" aria-hidden>
-        <p className="text-display">{title}</p>
-        <p className="text-body">{subtitle}</p>
-      </div>
       <header className="story-header">
         <div ref={headingRef} className="story-heading">
-          <h1 className="text-heading">{title}</h1>
-          <p className="text-caption secondary">{subtitle}</p>
+          <h1 className="text-heading">{formatTitle(story.activity)}</h1>
+          <p className="text-caption secondary">{formatSubtitle(story.activity, formatter)}</p>
           {weather && <WeatherChip weather={weather} />}
         </div>
         <Wordmark />
@@ -65,6 +59,7 @@ export function StoryView({ manifest, onUnitsChange }: StoryViewProps): ReactEle
         <Summary />
       </div>
       <footer className="story-footer">
+        <OpeningTitle />
         <Counters />
         <Scrubber />
         <Controls onUnitsChange={onUnitsChange} />

@@ -85,6 +85,7 @@
 @media (min-width: 900px) and (min-height: 560px) and (orientation: landscape) {
   .summary {
     width: 20rem;
+    margin-right: var(--space-md);
     gap: var(--space-xl);
     padding: var(--space-xl);
   }

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { highlights as highlightStrings } from '@/locales/en/story.json';
 import { describeHighlight } from '@core/story/readouts';
 
-import { ICONS } from '../components/icons';
+import { Icon } from '../components/Icon';
 import { MediaThumbnail } from '../components/MediaThumbnail';
 import { Statistic } from '../components/Statistic';
 import { useOpacityRef, usePlaybackState } from '../playback/hooks';
@@ -29,11 +29,10 @@ export function Summary(): ReactElement | null {
         <div className="summary-highlights">
           {highlights.map((highlight) => {
             const { key, icon, quantity } = describeHighlight(highlight, formatter);
-            const HighlightIcon = ICONS[icon];
             return (
               <div key={key} className="summary-highlight">
                 <span className="summary-icon accent">
-                  <HighlightIcon size={15} aria-hidden />
+                  <Icon name={icon} size={15} />
                 </span>
                 <dl>
                   <Statistic label={highlightStrings[key]} quantity={quantity} />

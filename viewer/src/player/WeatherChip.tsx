@@ -7,7 +7,7 @@ import { describeWeather } from '@core/weather/describeWeather';
 import type { StoryWeather } from '@core/weather/schema';
 
 import { Button } from '../components/Button';
-import { ICONS } from '../components/icons';
+import { Icon } from '../components/Icon';
 import { usePlayer } from '../playback/PlayerContext';
 import { interpolate, translateWeather } from '../strings';
 
@@ -20,7 +20,6 @@ export function WeatherChip({ weather }: { weather: StoryWeather }): ReactElemen
     formatter,
     translateWeather,
   );
-  const WeatherIcon = ICONS[icon];
 
   function openExplanation(): void {
     clock.pause();
@@ -36,7 +35,7 @@ export function WeatherChip({ weather }: { weather: StoryWeather }): ReactElemen
         onClick={openExplanation}
       >
         <span className="weather-chip">
-          <WeatherIcon size={14} aria-hidden />
+          <Icon name={icon} size={14} />
           <span>{text}</span>
         </span>
       </button>

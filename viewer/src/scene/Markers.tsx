@@ -8,7 +8,7 @@ import { getMarkerCenter, type Marker } from '@core/story/markers';
 import { computePinOpacity } from '@core/story/mediaAnimation';
 import { describeMoment, HIGHLIGHT_ICONS } from '@core/story/readouts';
 
-import { ICONS } from '../components/icons';
+import { Icon } from '../components/Icon';
 import { MediaImage } from '../components/MediaImage';
 import { setOpacity, useAnimatedRef, usePlaybackState } from '../playback/hooks';
 import { usePlayer } from '../playback/PlayerContext';
@@ -81,20 +81,17 @@ export function Markers({ layout }: { layout: StoryLayout }): ReactElement {
           </MarkerView>
         );
       })}
-      {layout.highlightMarkers.map((marker) => {
-        const HighlightIcon = ICONS[HIGHLIGHT_ICONS[marker.kind]];
-        return (
-          <MarkerView
-            key={marker.kind}
-            layout={layout}
-            className="marker-highlight"
-            getMarker={() => marker}
-            getOpacity={(frame) => frame.summaryOpacity}
-          >
-            <HighlightIcon size={12} fill="currentColor" aria-hidden />
-          </MarkerView>
-        );
-      })}
+      {layout.highlightMarkers.map((marker) => (
+        <MarkerView
+          key={marker.kind}
+          layout={layout}
+          className="marker-highlight"
+          getMarker={() => marker}
+          getOpacity={(frame) => frame.summaryOpacity}
+        >
+          <Icon name={HIGHLIGHT_ICONS[marker.kind]} size={12} fill="currentColor" />
+        </MarkerView>
+      ))}
       <MarkerView
         layout={layout}
         className="marker-head"

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Volume2 } from 'react-feather';
 
 import { media as mediaStrings } from '@/locales/en/story.json';
 
+import { Icon } from '../components/Icon';
 import { useClipSource } from '../components/useClipSource';
 import { useAnimatedRef } from '../playback/hooks';
 import { usePlayer } from '../playback/PlayerContext';
@@ -44,7 +44,7 @@ export function MutedClip({ mediaId, segmentIndex }: MutedClipProps): ReactEleme
     <>
       {videoProps && <video ref={ref} className="fill media-image" muted {...videoProps} />}
       <span className="clip-hint text-caption-strong">
-        <Volume2 size={14} aria-hidden />
+        <Icon name="volume-2" size={14} />
         {mediaStrings.tapForSound}
       </span>
     </>

@@ -75,6 +75,7 @@
   overflow: hidden;
   border: 2px solid var(--color-text);
   border-radius: var(--radius-sm);
+  background: var(--color-surface);
   box-shadow: 0 3px 10px var(--color-background);
   pointer-events: auto;
   transition: scale 0.15s;

@@ -1,42 +1,42 @@
 import './status.css';
 
 import type { ReactElement } from 'react';
-import { AlertTriangle, Clock, Link2, RefreshCw, Unlock, WifiOff, type Icon } from 'react-feather';
 
 import { Button } from '../components/Button';
+import { Icon, type IconName } from '../components/Icon';
 import { Wordmark } from '../components/Wordmark';
 import type { FailureReason } from '../share/errors';
 
-const MESSAGES: Record<FailureReason, { icon: Icon; title: string; detail: string }> = {
+const MESSAGES: Record<FailureReason, { icon: IconName; title: string; detail: string }> = {
   gone: {
-    icon: Clock,
+    icon: 'clock',
     title: 'This story is no longer available.',
     detail:
       'A story is deleted after 30 days, or when its sender unshares it. They can send you a new link.',
   },
   incompleteLink: {
-    icon: Link2,
+    icon: 'link-2',
     title: 'This link is incomplete.',
     detail:
       'The end of the link holds the key to the story. Copy all of it from the message, or ask for it again.',
   },
   network: {
-    icon: WifiOff,
+    icon: 'wifi-off',
     title: 'The story couldn’t be loaded.',
     detail: 'Check your connection and try again.',
   },
   insecureContext: {
-    icon: Unlock,
+    icon: 'unlock',
     title: 'This page needs a secure connection.',
     detail: 'Browsers only decrypt on secure pages. Open the link with https:// at its start.',
   },
   newerVersion: {
-    icon: RefreshCw,
+    icon: 'refresh-cw',
     title: 'This story needs a newer viewer.',
     detail: 'It was sent from a newer version of Safelight. Reload the page, or come back later.',
   },
   unreadable: {
-    icon: AlertTriangle,
+    icon: 'alert-triangle',
     title: 'This story can’t be opened.',
     detail: 'It is damaged or too large to play. Ask the sender to share it again.',
   },
@@ -48,13 +48,13 @@ interface FailurePageProps {
 }
 
 export function FailurePage({ reason, onRetry }: FailurePageProps): ReactElement {
-  const { icon: ReasonIcon, title, detail } = MESSAGES[reason];
+  const { icon, title, detail } = MESSAGES[reason];
   return (
     <main className="status-page">
       <Wordmark />
       <div className="status-content" role="alert">
         <span className="status-icon accent">
-          <ReasonIcon size={30} strokeWidth={1.5} aria-hidden />
+          <Icon name={icon} size={30} strokeWidth={1.5} />
         </span>
         <h1 className="text-title">{title}</h1>
         <p className="text-body secondary">{detail}</p>

@@ -11,7 +11,7 @@ export function LoadingPage(): ReactElement {
     <main className="cover" aria-busy>
       <Wordmark />
       <div className="cover-picture">
-        <div className="cover-print skeleton" />
+        <div className="cover-photo skeleton" />
       </div>
       <div className="cover-details">
         <div className="skeleton skeleton-title" />

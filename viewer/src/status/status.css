@@ -10,12 +10,17 @@
   display: grid;
   justify-items: center;
   gap: var(--space-md);
-  max-width: 26rem;
+  max-width: 28rem;
   margin: auto;
   padding-bottom: 8vh;
   text-align: center;
   text-wrap: balance;
   animation: fade-in 0.4s;
+}
+
+.status-content h1 {
+  font-size: clamp(1.5rem, 2.4vw, 2rem);
+  text-transform: none;
 }
 
 .status-content .button {
