@@ -10,7 +10,11 @@ runScript(async () => {
     databaseUrl: requireVariable('DATABASE_URL'),
     port: Number(requireVariable('PORT')),
   });
-  console.log(`\nAPI  ${requireVariable('PUBLIC_BASE_URL')}\nApp  http://localhost:${APP_PORT}\n`);
-  const app = startProcess('expo', ['start', 'dev', '--port', String(APP_PORT)]);
+  console.log(`
+API        ${requireVariable('PUBLIC_BASE_URL')}
+App        http://localhost:${APP_PORT}
+Scenarios  http://localhost:${APP_PORT}/?picker
+`);
+  const app = startProcess('expo', ['start', 'dev', '--dev-client', '--port', String(APP_PORT)]);
   await superviseProcesses([api, app]);
 });

@@ -32,5 +32,5 @@ export function HeaderButton({
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  button: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
 });

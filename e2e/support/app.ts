@@ -12,6 +12,8 @@ export async function emulateSafeArea(page: Page): Promise<void> {
 /** Opens the dev entry as on a first launch. `query` holds its parameters, such as `scenario`. */
 export async function openWelcome(page: Page, query: Record<string, string> = {}): Promise<void> {
   await emulateSafeArea(page);
+  // Against `npm run dev`, saving a file would otherwise reload the page in mid-test.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
   await page.goto(`/?${new URLSearchParams(query)}`);
   await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible({ timeout: 120_000 });
 }

@@ -23,7 +23,6 @@ export function useHealthAccessAction(access: HealthAccess | undefined): HealthA
       return null;
     case 'undetermined':
       return { kind: 'allow', perform: () => requestAccess.mutate() };
-    case 'notInstalled':
     case 'updateRequired':
       return { kind: 'install', perform: () => openListing.mutate() };
     default:

@@ -10,13 +10,7 @@ import type {
 
 /** `requested` is all that HealthKit reveals: it never reports whether a read was granted. */
 export type HealthAccess =
-  | 'undetermined'
-  | 'requested'
-  | 'granted'
-  | 'denied'
-  | 'notInstalled'
-  | 'updateRequired'
-  | 'unsupported';
+  'undetermined' | 'requested' | 'granted' | 'denied' | 'updateRequired' | 'unsupported';
 
 /** A workout of one of the four sports, as the health store recorded it. */
 export interface Workout extends TimeRange {

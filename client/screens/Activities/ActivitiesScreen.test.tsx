@@ -47,7 +47,7 @@ it('acceptance check 2: denied health access shows the empty state with a Settin
 
 it('offers to install Health Connect when it is missing', async () => {
   const services = createTestServices({
-    health: new FakeHealthSource({ storeName: 'healthConnect', access: 'notInstalled' }),
+    health: new FakeHealthSource({ storeName: 'healthConnect', access: 'updateRequired' }),
   });
   await renderApp(services);
 

@@ -16,7 +16,7 @@ export function NoWorkoutsState(): ReactElement {
     return action ? { label, onPress: action.perform } : undefined;
   }
 
-  if (access === 'notInstalled' || access === 'updateRequired' || access === 'unsupported') {
+  if (access === 'updateRequired' || access === 'unsupported') {
     return (
       <EmptyState
         icon="heart"

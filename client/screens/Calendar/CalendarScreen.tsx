@@ -99,7 +99,7 @@ export function CalendarScreen({ navigation }: TabScreenProps<'Calendar'>): Reac
 }
 
 const styles = StyleSheet.create({
-  headerButton: { paddingRight: spacing.md },
+  headerButton: { paddingRight: spacing.xs },
   content: { gap: spacing.lg },
   panel: { padding: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -29,12 +29,12 @@ it('opens Activities when both permissions are granted', async () => {
     photos: new FakePhotoLibrary({ access: 'undetermined' }),
   });
 
-  expect(await screen.findByRole('heading', { name: 'Activities' })).toBeOnTheScreen();
+  expect(await screen.findByText('No workouts found.')).toBeOnTheScreen();
 });
 
 it.each([
   ['denied', 'Not allowed, so no workouts can be shown'],
-  ['notInstalled', 'Health Connect isn’t installed'],
+  ['updateRequired', 'Health Connect needs installing or updating'],
   ['unsupported', 'Not available on this device'],
 ] as const)('explains health access %s', async (access, expectedText) => {
   await continueFromWelcome({
@@ -60,5 +60,5 @@ it('lets the user go on without photo access', async () => {
 
   await userEvent.press(await screen.findByRole('button', { name: 'Show my workouts' }));
 
-  expect(await screen.findByRole('heading', { name: 'Activities' })).toBeOnTheScreen();
+  expect(await screen.findByText('No workouts found.')).toBeOnTheScreen();
 });
