@@ -21,7 +21,7 @@ function getTiles(page: Page) {
 async function scrollToEnd(page: Page): Promise<void> {
   await getTiles(page).first().hover();
   await page.mouse.wheel(0, 100_000);
-  await expect(page.getByText('You can also hold a photo')).toBeInViewport();
+  await expect(page.getByText('Hold to make it the cover')).toBeInViewport();
 }
 
 test('matches, cover and discard', async ({ page }) => {
@@ -118,7 +118,7 @@ test('a failed load and its retry', async ({ page }) => {
     };
   });
   await openPhotoMatches(page);
-  await expect(page.getByText('The photos for this workout couldn’t be loaded.')).toBeVisible();
+  await expect(page.getByText('Your photos couldn’t be loaded.')).toBeVisible();
   await captureScreenshot(page, 'photos-error');
 
   await page.evaluate(() => Reflect.set(Storage.prototype, 'getItem', () => new Promise(() => {})));

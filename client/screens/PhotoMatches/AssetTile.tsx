@@ -55,6 +55,22 @@ export const AssetTile = memo(function AssetTile({
     isInCloud && t(isOnline ? 'tile.inCloud' : 'placeholders.offline'),
   ];
   const setCover = (): void => onSetCover(asset.id);
+  const isDimmed = !isSelected && !isChoosingCover;
+
+  function renderStatus(): ReactElement | null {
+    if (isCover) return <TileBadge text={t('tile.cover')} variant="label" isAccent />;
+    if (isInCloud) return <TileBadge icon={isOnline ? 'cloud' : 'cloud-off'} />;
+    return asset.isFavorite ? <TileBadge icon="heart" /> : null;
+  }
+
+  function renderCaption(): ReactElement {
+    if (duration !== null) return <TileBadge icon="play" text={duration} />;
+    return reason === null ? (
+      <TileBadge text={time} />
+    ) : (
+      <TileBadge text={reason} variant="footnote" />
+    );
+  }
 
   return (
     <PressableScale
@@ -69,32 +85,18 @@ export const AssetTile = memo(function AssetTile({
     >
       <AssetImage
         assetId={asset.id}
-        style={[StyleSheet.absoluteFill, !isSelected && { opacity: UNSELECTED_OPACITY }]}
+        style={[StyleSheet.absoluteFill, isDimmed && { opacity: UNSELECTED_OPACITY }]}
       />
       {isCover && <View style={[StyleSheet.absoluteFill, styles.coverOutline]} />}
       <View style={styles.topRow}>
-        {isCover && <TileBadge text={t('tile.cover')} variant="label" isAccent />}
+        {renderStatus()}
         {!isChoosingCover && (
           <View style={[styles.tick, isSelected && styles.selectedTick]}>
             {isSelected && <Icon name="check" size={15} color={colors.textInverse} />}
           </View>
         )}
       </View>
-      <View style={styles.details}>
-        {reason !== null && <TileBadge text={reason} variant="footnote" />}
-        <View style={styles.bottomRow}>
-          {duration === null ? (
-            <TileBadge text={time} />
-          ) : (
-            <TileBadge icon="play" text={duration} />
-          )}
-          {isInCloud ? (
-            <TileBadge icon={isOnline ? 'cloud' : 'cloud-off'} />
-          ) : (
-            asset.isFavorite && <TileBadge icon="heart" />
-          )}
-        </View>
-      </View>
+      <View style={styles.bottomRow}>{renderCaption()}</View>
     </PressableScale>
   );
 });
@@ -122,11 +124,5 @@ const styles = StyleSheet.create({
     boxShadow: '0 0 4px rgba(0, 0, 0, 0.5)',
   },
   selectedTick: { backgroundColor: colors.text },
-  details: { alignItems: 'flex-start', gap: 2 },
-  bottomRow: {
-    flexDirection: 'row',
-    alignSelf: 'stretch',
-    justifyContent: 'space-between',
-    gap: 2,
-  },
+  bottomRow: { flexDirection: 'row' },
 });

@@ -12,6 +12,7 @@ import { TILE_GAP, type SectionName } from './gridItems';
 
 interface GridSectionProps {
   name: SectionName;
+  detail: string | null;
   candidates: PhotoCandidate[];
   /** Null hides the button that ticks or unticks the whole section. */
   onSelectedChange: ((assetIds: string[], isSelected: boolean) => void) | null;
@@ -19,6 +20,7 @@ interface GridSectionProps {
 
 export function GridSection({
   name,
+  detail,
   candidates,
   onSelectedChange,
 }: GridSectionProps): ReactElement {
@@ -37,7 +39,7 @@ export function GridSection({
     <View style={[styles.section, name === 'day' && styles.laterSection]}>
       <View style={styles.header}>
         <AppText role="heading" variant="label" color={colors.textMuted} style={styles.title}>
-          {title}
+          {detail === null ? title : `${title} · ${detail}`}
         </AppText>
         {onSelectedChange !== null && available.length > 1 && (
           <PressableScale

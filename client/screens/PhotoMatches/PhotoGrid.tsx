@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { playHaptic } from '@/components/haptics';
 import type { PhotoMatches } from '@/features/photos/loadPhotoMatches';
 import { useFormatter } from '@/features/settings/useFormatter';
+import type { Timestamp } from '@core/activity/types';
 import { colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
 
@@ -46,19 +47,27 @@ export function PhotoGrid({
     [setSelected],
   );
 
+  function formatTime(timestamp: Timestamp): string {
+    return formatDate({ start: timestamp, utcOffsetMinutes: activity.utcOffsetMinutes }, 'time');
+  }
+
   function renderItem({ item }: ListRenderItemInfo<GridItem>): ReactElement {
     if (item.type === 'section') {
       return (
         <GridSection
           name={item.key}
+          detail={
+            item.key === 'matched'
+              ? `${formatTime(activity.start)}–${formatTime(activity.end)}`
+              : null
+          }
           candidates={item.candidates}
           onSelectedChange={isChoosingCover ? null : setSelected}
         />
       );
     }
     const { asset, result, isSelected, isMissing } = item.candidate;
-    const { utcOffsetMinutes } = activity;
-    const time = formatDate({ start: asset.takenAt, utcOffsetMinutes }, 'time');
+    const time = formatTime(asset.takenAt);
     return (
       <View style={styles.cell}>
         {isMissing ? (
@@ -93,7 +102,7 @@ export function PhotoGrid({
       ListHeaderComponent={<PhotoNotices access={access} candidates={candidates} />}
       ListFooterComponent={
         <AppText variant="caption" color={colors.textMuted} isCentered style={styles.tip}>
-          {t('coverTip')}
+          {t('tip')}
         </AppText>
       }
     />

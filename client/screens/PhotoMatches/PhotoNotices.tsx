@@ -38,5 +38,5 @@ export function PhotoNotices({ access, candidates }: PhotoNoticesProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  notice: { marginTop: spacing.sm, marginHorizontal: TILE_GAP / 2 },
+  notice: { marginTop: spacing.sm, marginBottom: spacing.xs, marginHorizontal: TILE_GAP / 2 },
 });

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { AssetImage } from '@/features/photos/AssetImage';
+import { computeStoryDurationS } from '@core/story/timeline';
 import { colors } from '@core/theme/colors';
 import { radii, sizes, spacing } from '@core/theme/metrics';
 
@@ -51,11 +52,13 @@ export function SelectionBar({
           color={colors.textSecondary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {t(isChoosingCover ? 'summary.coverHint' : 'summary.hint')}
+          {isChoosingCover
+            ? t('summary.coverHint')
+            : t('summary.duration', { seconds: computeStoryDurationS(selectedCount) })}
         </AppText>
       </View>
       <Button
-        label={t(isChoosingCover ? 'summary.keepCover' : 'summary.setCover')}
+        label={t(isChoosingCover ? 'summary.done' : 'summary.setCover')}
         variant="secondary"
         size="compact"
         onPress={() => onChoosingCoverChange(!isChoosingCover)}
