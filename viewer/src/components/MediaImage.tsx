@@ -33,7 +33,7 @@ export function MediaImage({ mediaId, priority, isLarge = false }: MediaImagePro
   const isLoading = resource.status === 'loading';
   return (
     <span className="fill media-placeholder text-caption secondary" data-loading={isLoading}>
-      <Icon name="image" size={isLarge ? 28 : 16} strokeWidth={1.5} />
+      <Icon name="image" size={isLarge ? 28 : 16} />
       {isLarge && (isLoading ? 'Developing…' : 'This picture couldn’t be loaded')}
     </span>
   );

@@ -35,7 +35,7 @@ export function MediaThumbnail({ mediaIndex }: { mediaIndex: number }): ReactEle
       {isOnScreen && <MediaImage mediaId={id} priority="upcoming" />}
       {durationS !== null && (
         <span className="thumbnail-badge text-number-small">
-          <Icon name="play" size={9} fill="currentColor" />
+          <Icon name="play" size={9} isFilled />
           {formatDuration(durationS)}
         </span>
       )}

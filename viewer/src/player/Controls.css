@@ -4,8 +4,8 @@
   height: 56px;
 }
 
-.play-icon {
-  margin-left: 3px;
+.play-button .feather-play {
+  margin-left: 2px;
 }
 
 .options {

@@ -14,8 +14,8 @@ import { toggleFullscreen, useIsFullscreen } from '../playback/useFullscreen';
 import { interpolate } from '../strings';
 
 const ACTION_ICONS = {
-  play: <Icon name="play" size={22} fill="currentColor" className="play-icon" />,
-  pause: <Icon name="pause" size={22} fill="currentColor" strokeWidth={1} />,
+  play: <Icon name="play" size={22} isFilled />,
+  pause: <Icon name="pause" size={22} isFilled />,
   replay: <Icon name="rotate-ccw" size={22} />,
 };
 

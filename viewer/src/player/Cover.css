@@ -22,7 +22,6 @@
   aspect-ratio: var(--aspect-ratio, 1.33);
   overflow: hidden;
   border-radius: var(--radius-md);
-  box-shadow: 0 24px 60px var(--color-background);
 }
 
 .cover-photo img {
@@ -88,6 +87,10 @@
 .cover-details h1 {
   overflow-wrap: anywhere;
   text-wrap: balance;
+}
+
+.cover-details .cover-long-title {
+  font-size: clamp(1.375rem, 6.4vmin, 3rem);
 }
 
 .cover-totals {

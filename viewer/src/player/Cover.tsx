@@ -25,6 +25,8 @@ import { usePlayer } from '../playback/PlayerContext';
 import { useShortcuts } from '../playback/useShortcuts';
 import { formatSubtitle, formatTitle } from '../strings';
 
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 interface CoverProps {
   route: RoutePoint[];
   expiresAt: Timestamp;
@@ -66,6 +68,8 @@ export function Cover({ route, expiresAt, onPlay }: CoverProps): ReactElement {
   const { activity, media, durationS } = story;
   const coverMedia = media.find(({ isCover }) => isCover) ?? media.at(0);
   const totals = describeCounters(story, computeFrame(story, durationS), formatter);
+  const title = formatTitle(activity);
+  const isTitleLong = title.length > MAX_SHORT_TITLE_LENGTH;
   useShortcuts({ ' ': onPlay, enter: onPlay, k: onPlay });
 
   return (
@@ -78,7 +82,7 @@ export function Cover({ route, expiresAt, onPlay }: CoverProps): ReactElement {
         </div>
       </div>
       <div className="cover-details">
-        <h1 className="text-display">{formatTitle(activity)}</h1>
+        <h1 className={`text-display ${isTitleLong ? 'cover-long-title' : ''}`}>{title}</h1>
         <p className="text-body secondary">{formatSubtitle(activity, formatter)}</p>
         <dl className="cover-totals">
           {totals.map(({ kind, quantity }) => (
@@ -86,7 +90,7 @@ export function Cover({ route, expiresAt, onPlay }: CoverProps): ReactElement {
           ))}
         </dl>
         <Button variant="accent" className="cover-play" onClick={onPlay}>
-          <Icon name="play" size={18} fill="currentColor" />
+          <Icon name="play" size={18} isFilled />
           Play story
           <span className="text-number-small">{formatDuration(durationS)}</span>
         </Button>

@@ -13,10 +13,17 @@
 .scrubber-readouts {
   height: 1.25rem;
   contain: strict;
+  container-type: inline-size;
 }
 
 .scrubber-heart-rate {
   margin-left: auto;
+}
+
+@container (width < 280px) {
+  .scrubber-readouts .accent + .scrubber-heart-rate {
+    display: none;
+  }
 }
 
 .scrubber-slider {

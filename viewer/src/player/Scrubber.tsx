@@ -25,7 +25,7 @@ function Readouts(): ReactElement {
     <p className="scrubber-readouts text-number-small">
       {elevation && (
         <span className="accent">
-          <Icon name="triangle" size={9} fill="currentColor" />
+          <Icon name="triangle" size={9} isFilled />
           {interpolate(stripStrings[elevation.key], elevation.values)}
         </span>
       )}

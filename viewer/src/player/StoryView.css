@@ -87,6 +87,14 @@
   column-gap: var(--space-lg);
   margin-top: var(--space-xs);
   text-align: center;
+  text-wrap: balance;
+}
+
+/* The map's attribution takes the space; the cover has already shown the days left. */
+@media (max-height: 640px) and (orientation: portrait) {
+  .story-notice span:not(:last-child) {
+    display: none;
+  }
 }
 
 @media (min-width: 640px) and (orientation: landscape) {
@@ -112,6 +120,7 @@
     display: flex;
     align-items: center;
     gap: var(--space-md);
+    min-height: var(--size-touch-target);
     margin: calc(-1 * var(--space-sm)) 5rem 0 0;
     white-space: nowrap;
   }

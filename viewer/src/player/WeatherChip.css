@@ -20,11 +20,7 @@
   scale: 0.97;
 }
 
-.weather-chip svg {
-  flex: none;
-}
-
-.weather-chip span {
+.weather-chip span:last-child {
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;

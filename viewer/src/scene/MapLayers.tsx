@@ -49,12 +49,22 @@ interface MapDrawingProps {
 
 function MapDrawing({ map, view, layer }: MapDrawingProps): ReactElement {
   const { viewBox, backgroundColor, paths } = describeMapLayer(map, view, layer);
+  const { minX, minY, maxX, maxY } = view.bounds;
+  const dataRect = {
+    left: (minX - layer.bounds.minX) * layer.scale,
+    top: (minY - layer.bounds.minY) * layer.scale,
+    width: (maxX - minX) * layer.scale,
+    height: (maxY - minY) * layer.scale,
+  };
   return (
-    <svg className="fill" viewBox={viewBox} style={{ backgroundColor }}>
-      {paths.map(({ id, attributes }) => (
-        <path key={id} {...attributes} />
-      ))}
-    </svg>
+    <div className="fill map-drawing" style={{ backgroundColor }}>
+      <svg className="fill" viewBox={viewBox}>
+        {paths.map(({ id, attributes }) => (
+          <path key={id} {...attributes} />
+        ))}
+      </svg>
+      <div className="map-edge" style={dataRect} />
+    </div>
   );
 }
 

@@ -89,7 +89,7 @@ export function Markers({ layout }: { layout: StoryLayout }): ReactElement {
           getMarker={() => marker}
           getOpacity={(frame) => frame.summaryOpacity}
         >
-          <Icon name={HIGHLIGHT_ICONS[marker.kind]} size={12} fill="currentColor" />
+          <Icon name={HIGHLIGHT_ICONS[marker.kind]} size={12} isFilled />
         </MarkerView>
       ))}
       <MarkerView

@@ -17,6 +17,19 @@
   will-change: transform, opacity;
 }
 
+.map-drawing {
+  overflow: hidden;
+}
+
+/* A very wide window shows the end of the map's data, which fades out instead of being cut off. */
+.map-edge {
+  --stops: var(--color-background), transparent 120px calc(100% - 120px), var(--color-background);
+  position: absolute;
+  background: linear-gradient(to right, var(--stops)), linear-gradient(var(--stops));
+  outline: 2px solid var(--color-background);
+  outline-offset: -1px;
+}
+
 .map-label {
   position: absolute;
   text-align: center;

@@ -54,7 +54,7 @@ export function FailurePage({ reason, onRetry }: FailurePageProps): ReactElement
       <Wordmark />
       <div className="status-content" role="alert">
         <span className="status-icon accent">
-          <Icon name={icon} size={30} strokeWidth={1.5} />
+          <Icon name={icon} size={30} />
         </span>
         <h1 className="text-title">{title}</h1>
         <p className="text-body secondary">{detail}</p>
