@@ -22,6 +22,7 @@ const HEALTH_CONNECT_PERMISSIONS = [
 
 /** Added by Expo's template or by a library, and not used by the app. */
 const BLOCKED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
   'android.permission.SYSTEM_ALERT_WINDOW',
   'android.permission.WRITE_EXTERNAL_STORAGE',
 ];

@@ -9,5 +9,7 @@ if (process.env.NODE_ENV === 'production' && !/^https?:\/\/\S+$/.test(apiUrl)) {
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('pmtiles');
+// The address is inlined into cached modules, so a build would otherwise keep an earlier one.
+config.cacheVersion = apiUrl;
 
 module.exports = config;

@@ -6,8 +6,8 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { colors } from '@core/theme/colors';
 
-import type { FakeShareSheet, SharedItem } from '../fakes/FakeShareSheet';
 import { SystemSheet } from './SystemSheet';
+import type { FakeShareSheet, SharedItem } from '../fakes/FakeShareSheet';
 
 export function ShareSheetDialog({
   shareSheet,

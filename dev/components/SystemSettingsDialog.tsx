@@ -6,9 +6,9 @@ import { colors } from '@core/theme/colors';
 
 import type { FakeSystemSettings, SettingsPage } from '../fakes/FakeSystemSettings';
 import { relaunchApp } from '../launchOptions';
+import { SystemSheet } from './SystemSheet';
 import { DEFAULT_SCENARIO_NAME } from '../scenarios/scenarios';
 import { writeDevState } from '../services/devState';
-import { SystemSheet } from './SystemSheet';
 
 const PAGE_DESCRIPTIONS: Record<SettingsPage, string> = {
   app: 'A phone opens Safelight’s page in the system settings.',

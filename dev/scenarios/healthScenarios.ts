@@ -1,6 +1,6 @@
+import type { DevServices, Scenario } from './Scenario';
 import type { FakeHealthOptions } from '../fakes/FakeHealthSource';
 import { createYearLibrary } from '../fixtures/library';
-import type { DevServices, Scenario } from './Scenario';
 
 const QUOTA_READ_COUNT = 40;
 const QUOTA_WINDOW_S = 20;

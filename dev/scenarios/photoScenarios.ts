@@ -1,9 +1,9 @@
 import { importSummaries } from '@/features/activities/importSummaries';
 import { loadStoryMedia } from '@/features/photos/loadStoryMedia';
 
+import type { Scenario } from './Scenario';
 import { createYearLibrary } from '../fixtures/library';
 import { LATEST_WORKOUT_ID } from '../fixtures/showcase';
-import type { Scenario } from './Scenario';
 
 export const photoScenarios: Record<string, Scenario> = {
   'photos-limited': {

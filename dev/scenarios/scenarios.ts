@@ -1,9 +1,9 @@
-import { createLargeLibrary, createYearLibrary } from '../fixtures/library';
 import { healthScenarios } from './healthScenarios';
 import { photoScenarios } from './photoScenarios';
 import type { Scenario } from './Scenario';
 import { sharingScenarios } from './sharingScenarios';
 import { WORKOUT_FILE_SCENARIO_NAME, workoutFileScenario } from './workoutFileScenario';
+import { createLargeLibrary, createYearLibrary } from '../fixtures/library';
 
 export const DEFAULT_SCENARIO_NAME = 'default';
 

@@ -1,8 +1,8 @@
 import { saveShare } from '@/features/shares/shareStore';
 import { buildOutlinePath } from '@core/route/outline';
 
-import { MS_PER_DAY } from '../fixtures/schedule';
 import type { DevServices, Scenario } from './Scenario';
+import { MS_PER_DAY } from '../fixtures/schedule';
 
 const SHARE_LIFETIME_MS = 30 * MS_PER_DAY;
 

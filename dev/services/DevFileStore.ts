@@ -3,9 +3,9 @@ import { Asset } from 'expo-asset';
 import type { SqlConnection } from '@/platform/database/CacheDatabase';
 import type { RandomAccessFile } from '@/platform/files/FileStore';
 
-import { createMemoryFile, FakeFileStore, readAllBytes } from '../fakes/FakeFileStore';
 import { openDevDatabase } from './devDatabase';
 import { downloadFile, openRemoteFile } from './openRemoteFile';
+import { createMemoryFile, FakeFileStore, readAllBytes } from '../fakes/FakeFileStore';
 
 async function openFileDatabase(): Promise<SqlConnection> {
   const database = await openDevDatabase('dev-files.db');

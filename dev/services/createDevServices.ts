@@ -3,6 +3,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { networkConnectivity } from '@/platform/connectivity/networkConnectivity';
 import { systemDocumentPicker } from '@/platform/documents/systemDocumentPicker';
 
+import { createDevApi } from './createDevApi';
+import { devCacheDatabase } from './devDatabase';
+import { DevFileStore } from './DevFileStore';
+import { readDevState, writeDevState } from './devState';
 import { FakeConnectivity } from '../fakes/FakeConnectivity';
 import { FakeHealthSource } from '../fakes/FakeHealthSource';
 import { FakePhotoLibrary } from '../fakes/FakePhotoLibrary';
@@ -12,10 +16,6 @@ import { FakeSystemSettings } from '../fakes/FakeSystemSettings';
 import { FakeUploader } from '../fakes/FakeUploader';
 import { createYearLibrary } from '../fixtures/library';
 import type { DevServices, Scenario } from '../scenarios/Scenario';
-import { createDevApi } from './createDevApi';
-import { devCacheDatabase } from './devDatabase';
-import { DevFileStore } from './DevFileStore';
-import { readDevState, writeDevState } from './devState';
 
 export async function createDevServices(scenario: Scenario): Promise<DevServices> {
   const { createLibrary = createYearLibrary, network = 'normal' } = scenario;

@@ -54,7 +54,7 @@ export const EMPTY_TOTALS: ActivityTotals = {
   maxHrBpm: null,
 };
 
-/** The store's read quota is exhausted; the same call succeeds later. */
+/** The read quota is exhausted, or the app is in the background; the same call succeeds later. */
 export class HealthQuotaError extends Error {
   override name = 'HealthQuotaError';
 }

@@ -20,8 +20,8 @@ import { Platform } from 'react-native';
 
 import type { TimeRange } from '@core/activity/types';
 
-import { createStagingFile } from '../files/staging';
 import type { PhotoAccess, PhotoAsset, PhotoAssetDetails, PhotoLibrary } from './PhotoLibrary';
+import { createStagingFile } from '../files/staging';
 
 const IS_WRITE_ONLY = false;
 const PERMISSION_TYPES = ['photo', 'video'] satisfies GranularPermission[];

@@ -7,6 +7,8 @@ import {
   requestExerciseRoute,
   requestPermission,
   SdkAvailabilityStatus,
+  type AggregateResult,
+  type AggregateResultRecordType,
   type ReadRecordsOptions,
 } from 'react-native-health-connect';
 
@@ -64,6 +66,13 @@ function toWorkoutFilter(workout: WorkoutReference): ReadRecordsOptions {
   return { timeRangeFilter: toTimeRangeFilter(workout), dataOriginFilter: [workout.sourceName] };
 }
 
+function readAggregate<Type extends AggregateResultRecordType>(
+  recordType: Type,
+  workout: WorkoutReference,
+): Promise<AggregateResult<Type> | null> {
+  return readIfPermitted(recordType, aggregateRecord({ recordType, ...toWorkoutFilter(workout) }));
+}
+
 function toRouteResult(locations: NativeLocation[]): RouteResult {
   return { status: 'loaded', points: sortByTime(locations.map(toRoutePoint)) };
 }
@@ -72,6 +81,7 @@ async function readHeartRate(range: TimeRange, dataOriginFilter: string[]): Prom
   // Records are filtered by their start, and one that holds the first samples may start earlier.
   const timeRangeFilter = toTimeRangeFilter({ start: range.start - MS_PER_HOUR, end: range.end });
   const records = await readIfPermitted(
+    'HeartRate',
     readAllRecords('HeartRate', { timeRangeFilter, dataOriginFilter }),
   );
   const samples = (records ?? []).flatMap((record) =>
@@ -143,11 +153,10 @@ export class HealthConnectSource implements HealthSource {
 
   async getTotals(workout: WorkoutReference): Promise<ActivityTotals> {
     await this.initializeClient();
-    const filter = toWorkoutFilter(workout);
     const [distance, elevation, heartRate] = await Promise.all([
-      readIfPermitted(aggregateRecord({ recordType: 'Distance', ...filter })),
-      readIfPermitted(aggregateRecord({ recordType: 'ElevationGained', ...filter })),
-      readIfPermitted(aggregateRecord({ recordType: 'HeartRate', ...filter })),
+      readAggregate('Distance', workout),
+      readAggregate('ElevationGained', workout),
+      readAggregate('HeartRate', workout),
     ]);
     return {
       distanceM: distance && toNullableQuantity(distance.DISTANCE.inMeters),
@@ -164,6 +173,7 @@ export class HealthConnectSource implements HealthSource {
     await this.initializeClient();
     // `readRecord` is not used: it reports a deleted session like any other failure.
     const records = await readIfPermitted(
+      'ExerciseSession',
       readAllRecords('ExerciseSession', toWorkoutFilter(workout)),
     );
     const session = records

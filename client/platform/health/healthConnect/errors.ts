@@ -1,3 +1,5 @@
+import { getGrantedPermissions, type RecordType } from 'react-native-health-connect';
+
 import { HealthQuotaError } from '../HealthSource';
 
 /**
@@ -7,7 +9,7 @@ import { HealthQuotaError } from '../HealthSource';
 const QUOTA_MESSAGE = /quota/i;
 const ROUTE_REFUSAL_MESSAGE = /exercise route denied/;
 
-export function isPermissionError(error: unknown): boolean {
+function isPermissionError(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'PERMISSION_ERROR';
 }
 
@@ -27,12 +29,22 @@ export async function translateQuotaError<Result>(request: Promise<Result>): Pro
   }
 }
 
-/** The user grants each record type separately. Returns null when this one is not granted. */
-export async function readIfPermitted<Result>(request: Promise<Result>): Promise<Result | null> {
+/**
+ * Returns null when the user has not granted `recordType`. A granted type is refused too while the
+ * app is in the background; that read succeeds later, so it must not look like missing data.
+ */
+export async function readIfPermitted<Result>(
+  recordType: RecordType,
+  request: Promise<Result>,
+): Promise<Result | null> {
   try {
     return await translateQuotaError(request);
   } catch (error) {
-    if (isPermissionError(error)) return null;
-    throw error;
+    if (!isPermissionError(error)) throw error;
+    const permissions = await translateQuotaError(getGrantedPermissions());
+    if (!permissions.some((permission) => permission.recordType === recordType)) return null;
+    throw new HealthQuotaError(`recordType=${recordType} cannot be read in the background`, {
+      cause: error,
+    });
   }
 }
