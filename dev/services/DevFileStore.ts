@@ -15,6 +15,8 @@ async function openFileDatabase(): Promise<SqlConnection> {
 
 /** Adds URLs, Metro's assets and persistence across reloads to the in-memory file system. */
 export class DevFileStore extends FakeFileStore {
+  /** Without range requests, opening an asset downloads all of it. */
+  private readonly openedAssets = new Map<string, RandomAccessFile>();
   private database: Promise<SqlConnection> | null = null;
 
   override async openFile(uri: string): Promise<RandomAccessFile> {
@@ -22,8 +24,11 @@ export class DevFileStore extends FakeFileStore {
     return uri.startsWith('memory:') ? super.openFile(uri) : downloadFile(uri);
   }
 
-  override openBundledAsset(assetModule: number): Promise<RandomAccessFile> {
-    return openRemoteFile(Asset.fromModule(assetModule).uri);
+  override async openBundledAsset(assetModule: number): Promise<RandomAccessFile> {
+    const { uri } = Asset.fromModule(assetModule);
+    const file = this.openedAssets.get(uri) ?? (await openRemoteFile(uri));
+    this.openedAssets.set(uri, file);
+    return file;
   }
 
   override async persistFile(sourceUri: string, fileName: string): Promise<void> {
