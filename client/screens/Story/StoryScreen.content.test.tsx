@@ -125,6 +125,7 @@ describe('without a route', () => {
     Object.assign(services.health, { isRouteConsentRequired: true, grantsRouteConsent: false });
     await renderStory(services);
 
+    await scrubTo(0);
     services.health.grantsRouteConsent = true;
     pressButton('Show route');
 
@@ -135,6 +136,7 @@ describe('without a route', () => {
 describe('without street detail', () => {
   it('does not offer a street map again once dismissed', async () => {
     await renderStory(createStoryServices());
+    await scrubTo(0);
     pressButton('Don’t offer a street map again');
     pressButton('Back');
 

@@ -82,7 +82,11 @@ export const ScrubBar = memo(function ScrubBar({
           <View style={styles.fill} />
         </ProgressReveal>
         {playhead.story.segments.map(({ startS, progress }) => (
-          <View key={startS} style={[styles.mark, { left: progress * width - 1 }]} />
+          <View
+            key={startS}
+            testID="segment-mark"
+            style={[styles.mark, { left: progress * width - 1 }]}
+          />
         ))}
       </View>
       <PositionSlider playhead={playhead} width={width} />

@@ -132,5 +132,5 @@ const styles = StyleSheet.create({
   caption: { fontSize: 14, lineHeight: 19, letterSpacing: 1.8 },
   drawing: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   figures: { flexDirection: 'row', justifyContent: 'space-between', marginBottom: spacing.xl },
-  value: { fontSize: 28, lineHeight: 36 },
+  value: { fontSize: 26, lineHeight: 34 },
 });

@@ -65,7 +65,13 @@ export function Header({
           {details.join(' · ')}
         </PlayerText>
       </View>
-      <View style={[styles.extras, areExtrasCovered && styles.covered]}>
+      <View
+        style={[
+          styles.extras,
+          phase === 'intro' && styles.inert,
+          areExtrasCovered && styles.covered,
+        ]}
+      >
         <WeatherChip weather={weather} onOpen={onOpenWeather} />
         {children}
       </View>
@@ -77,5 +83,6 @@ const styles = StyleSheet.create({
   header: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   heading: { marginLeft: sizes.touchTarget + spacing.md },
   extras: { pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
   covered: { display: 'none' },
 });
