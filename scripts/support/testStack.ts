@@ -41,14 +41,11 @@ async function withTestApi(task: () => Promise<void>): Promise<void> {
 
 async function withExportedApp(task: () => Promise<void>): Promise<void> {
   const outputDirectory = path.join(WORK_DIRECTORY, 'app');
-  await runCommand(
-    'expo',
-    ['export', 'dev', '--platform', 'web', '--output-dir', outputDirectory],
-    {
-      env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  await runCommand('expo', ['export', '--platform', 'web', '--output-dir', outputDirectory], {
+    cwd: path.join(ROOT_DIRECTORY, 'dev'),
+    env: { ...process.env, EXPO_PUBLIC_API_URL: API_URL },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
   const { preview } = await import('vite');
   const server = await preview({
     configFile: false,
