@@ -29,8 +29,8 @@ export interface MapArchive {
   minZoom: number;
   maxZoom: number;
   /**
-   * An overlay has data only inside `bounds`, where an absent tile is empty land. Any other archive
-   * has whole tiles, which at low zooms reach far beyond `bounds`.
+   * An overlay has data only inside `bounds`. Any other archive has whole tiles, which at low zooms
+   * reach far beyond `bounds`.
    */
   isOverlay: boolean;
   /** Null when the archive has no such tile. */

@@ -1,43 +1,16 @@
 import { computeBounds } from '@core/geo/bounds';
 import { computeCenter, createProjection } from '@core/geo/projection';
-import type { LatLon, Point } from '@core/geo/types';
+import type { LatLon } from '@core/geo/types';
 
-import type { MapArchive } from './archive';
 import { type BuiltView, buildView } from './buildView';
-import { containsPoint } from './rectangles';
-import { createTileGrid, type TileGrid } from './tileGrid';
+import { rankStreetMaps } from './coverage';
+import { createTileGrid } from './tileGrid';
 import { cacheTiles, type MapArchives } from './tilePatches';
 import type { StoryMap } from './types';
 import { frameRouteView, frameWideView } from './viewFrames';
 
 const STREET_ATTRIBUTION = '© OpenStreetMap contributors';
 const WORLD_ATTRIBUTION = 'GSHHG · Natural Earth · GeoNames';
-const MIN_STREET_COVERAGE = 0.5;
-const COVERAGE_SAMPLE_COUNT = 200;
-
-/** Returns the fraction of `points` that lie in at least one of `archives`. */
-function computeCoverage(
-  grid: TileGrid,
-  archives: readonly MapArchive[],
-  points: readonly Point[],
-): number {
-  const areas = archives.map(({ bounds }) => grid.projectBounds(bounds));
-  const stride = Math.ceil(points.length / COVERAGE_SAMPLE_COUNT);
-  const samples = points.filter((_, index) => index % stride === 0);
-  const covered = samples.filter((point) => areas.some((area) => containsPoint(area, point)));
-  return covered.length / samples.length;
-}
-
-function sortByCoverage(
-  grid: TileGrid,
-  archives: readonly MapArchive[],
-  points: readonly Point[],
-): MapArchive[] {
-  return archives
-    .map((archive) => ({ archive, coverage: computeCoverage(grid, [archive], points) }))
-    .sort((first, second) => second.coverage - first.coverage)
-    .map(({ archive }) => archive);
-}
 
 function getAttribution(views: readonly BuiltView[]): string {
   return [
@@ -59,11 +32,9 @@ export async function buildStoryMap(
   const grid = createTileGrid(projection);
   const points = route.map(projection.project);
   const routeBounds = computeBounds(points);
-  const hasStreetDetail = computeCoverage(grid, archives.streetMaps, points) >= MIN_STREET_COVERAGE;
-  const sortedArchives = {
-    streetMaps: sortByCoverage(grid, archives.streetMaps, points).map(cacheTiles),
-    world: cacheTiles(archives.world),
-  };
+  const cachedMaps = archives.streetMaps.map(cacheTiles);
+  const { streetMaps, hasStreetDetail } = await rankStreetMaps(grid, cachedMaps, points);
+  const sortedArchives = { streetMaps, world: cacheTiles(archives.world) };
 
   const close = await buildView(grid, sortedArchives, frameRouteView(routeBounds));
   const wide = await buildView(grid, sortedArchives, frameWideView(routeBounds, hasStreetDetail));

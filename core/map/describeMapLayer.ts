@@ -15,6 +15,12 @@ import { type Coordinate, encodeSubpath } from './pathData';
 import { getLongerSide } from './rectangles';
 import type { MapContext, MapView } from './types';
 
+/**
+ * The size of the focus on a phone, in screen points. A layer drawn larger is scaled down when the
+ * camera pulls back, so its thinnest strokes are widened to stay visible.
+ */
+const OVERVIEW_FOCUS_SIZE = 400;
+
 export interface MapLayerOptions {
   /** The area to draw, in meters. */
   bounds: Bounds;
@@ -53,12 +59,16 @@ interface PaintedPath {
 
 function toAttributes(
   { d, paint, opacity }: PaintedPath,
+  { focus, pathUnitM }: MapView,
   scale: number,
-  pathUnitM: number,
 ): PathAttributes {
   if ('fill' in paint) return { d, fill: paint.fill, fillOpacity: opacity };
   const [minWidth, maxWidth] = paint.widthRange;
-  const width = Math.max(minWidth, Math.min(maxWidth, (paint.widthM ?? 0) * scale));
+  const zoom = Math.max(1, (getLongerSide(focus) * scale) / OVERVIEW_FOCUS_SIZE);
+  const width = Math.max(
+    minWidth * Math.sqrt(zoom),
+    Math.min(maxWidth, (paint.widthM ?? 0) * scale),
+  );
   const strokeWidth = width / scale / pathUnitM;
   return {
     d,
@@ -115,7 +125,7 @@ export function describeMapLayer(
       .filter(({ d, opacity }) => d !== '' && opacity > 0)
       .map((path) => ({
         id: path.id,
-        attributes: toAttributes(path, options.scale, view.pathUnitM),
+        attributes: toAttributes(path, view, options.scale),
       })),
   };
 }

@@ -56,7 +56,7 @@ export const NEARBY_ROUTE_PAINT: StrokePaint = {
 export const MAJOR_GRATICULE_PAINT: StrokePaint = {
   stroke: mapColors.label,
   widthRange: [1, 1],
-  opacity: 0.16,
+  opacity: 0.2,
 };
 
-export const MINOR_GRATICULE_PAINT: StrokePaint = { ...MAJOR_GRATICULE_PAINT, opacity: 0.055 };
+export const MINOR_GRATICULE_PAINT: StrokePaint = { ...MAJOR_GRATICULE_PAINT, opacity: 0.07 };

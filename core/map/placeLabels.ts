@@ -17,7 +17,7 @@ import {
   getBoundsCenter,
   isOverlapping,
 } from './rectangles';
-import type { MapView, StoryMap } from './types';
+import type { MapContext, MapView } from './types';
 
 /** Distances in screen points. */
 const ROUTE_CLEARANCE = 7;
@@ -45,6 +45,8 @@ const NAME_DISPLACEMENTS: Coordinate[] = [
   [0.6, 2],
   [-0.6, 2],
 ];
+/** Two rows away from its point, a taller label would seem to name another town. */
+const MAX_FAR_ROW_HEIGHT_M = 400;
 /** Above and to the right of the crossing of two lines. */
 const COORDINATE_DISPLACEMENTS: Coordinate[] = [[0.5, -0.5]];
 
@@ -69,7 +71,11 @@ export interface LabelPlacementOptions {
 type Candidate = Pick<PlacedLabel, 'x' | 'y' | 'text' | 'kind'>;
 
 /** Returns the crossings of the graticule, nearest to the focus first. */
-function listCoordinateCandidates(map: StoryMap, { focus }: MapView, bounds: Bounds): Candidate[] {
+function listCoordinateCandidates(
+  map: MapContext,
+  { focus }: MapView,
+  bounds: Bounds,
+): Candidate[] {
   const { meridians, parallels } = computeGraticule(map.origin, focus, bounds);
   const center = getBoundsCenter(focus);
   const getDistanceM = ({ x, y }: Point): number => Math.hypot(x - center.x, y - center.y);
@@ -87,7 +93,7 @@ function listCoordinateCandidates(map: StoryMap, { focus }: MapView, bounds: Bou
 
 /** Places the most important labels of `view` clear of each other, the route and the obstacles. */
 export function placeMapLabels(
-  map: StoryMap,
+  map: MapContext,
   view: MapView,
   { scale, bounds, route, obstacles = [] }: LabelPlacementOptions,
 ): PlacedLabel[] {
@@ -117,6 +123,7 @@ export function placeMapLabels(
       const widthM = width / scale;
       const heightM = height / scale;
       const area = displacements
+        .filter(([, down]) => Math.abs(down) <= 1 || heightM <= MAX_FAR_ROW_HEIGHT_M)
         .map(([right, down]) => ({ x: x + right * widthM, y: y + down * heightM }))
         .map((center) => createBounds(center, widthM, heightM))
         .find(isAvailable);

@@ -47,6 +47,11 @@ export function cacheTiles(archive: MapArchive): MapArchive {
   return { ...archive, readTile };
 }
 
+/** Across the border that its source was cut along, an overlay has only the `earth` layer. */
+export function hasContent(archive: MapArchive, tile: VectorTile): boolean {
+  return !archive.isOverlay || Object.keys(tile.layers).some((name) => name !== 'earth');
+}
+
 async function readPatches(
   grid: TileGrid,
   archive: MapArchive,
@@ -59,7 +64,7 @@ async function readPatches(
     for (const { address, bounds: tileBounds } of grid.listTiles(zoom, requestedArea)) {
       const area = intersectBounds(requestedArea, tileBounds);
       const tile = await archive.readTile(address);
-      if (tile) patches.push({ archive, tile, tileBounds, area });
+      if (tile && hasContent(archive, tile)) patches.push({ archive, tile, tileBounds, area });
       else absentAreas.push(area);
     }
   }
@@ -86,9 +91,11 @@ export async function collectPatches(
     const finerTiles = areas.flatMap((area) => grid.listTiles(zoom + 1, area));
     const extraZoom = finerTiles.length <= MAX_FINER_TILE_COUNT ? 1 : 0;
     const archiveZoom = Math.min(zoom + extraZoom, archive.maxZoom);
-    streetPatches.push(...(await readPatches(grid, archive, archiveZoom, areas)).patches);
-    overlayAreas.push(...areas);
-    openAreas = openAreas.flatMap((area) => subtractBounds(area, coverage));
+    const { patches, absentAreas } = await readPatches(grid, archive, archiveZoom, areas);
+    if (patches.length === 0) return;
+    streetPatches.push(...patches);
+    overlayAreas.push(...patches.map(({ area }) => area));
+    openAreas = [...openAreas.flatMap((area) => subtractBounds(area, coverage)), ...absentAreas];
   };
   const fillFromTiles = async (archive: MapArchive, archiveZoom: number): Promise<void> => {
     const { patches, absentAreas } = await readPatches(grid, archive, archiveZoom, openAreas);

@@ -34,7 +34,7 @@ export const sportColors: Record<Sport, string> = {
 export const mapColors = {
   land: colors.background,
   urban: '#161412',
-  green: '#151A13',
+  green: '#161D14',
   glacier: '#1C2125',
   water: '#0F1C24',
   shoreline: '#1D323E',

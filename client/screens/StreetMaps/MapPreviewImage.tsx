@@ -17,7 +17,7 @@ export function MapPreviewImage({ mapId }: { mapId: string }): ReactElement {
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {isPending && <Skeleton width="100%" height="100%" />}
       {preview && width > 0 && (
-        <FadeInView>
+        <FadeInView testID="map-preview">
           <MapLayer
             map={preview}
             view={preview.view}
