@@ -22,7 +22,7 @@ export function QuantityText({ quantity, ...textProps }: QuantityTextProps): Rea
           // On Android a nested line height would replace that of the whole line.
           style={{ letterSpacing: 0, lineHeight: undefined }}
         >
-          {`\u202F${quantity.unit}`}
+          {`\u00A0${quantity.unit}`}
         </AppText>
       )}
     </AppText>
