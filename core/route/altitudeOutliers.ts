@@ -9,8 +9,9 @@ const MAX_VERTICAL_SPEED_MPS: Record<Sport, number> = { run: 2, hike: 2, ride: 5
 /** The vertical speed that is accepted without horizontal movement: stairs, or slow drift. */
 const STATIONARY_VERTICAL_SPEED_MPS = 0.3;
 const MIN_SPIKE_M = 15;
+const SPIKE_STEP_RATIO = 2;
 const MEDIAN_RADIUS = 5;
-const MAX_MEDIAN_WINDOW_MS = 180_000;
+const MAX_MEDIAN_WINDOW_MS = 360_000;
 /** A discontinuous segment of at least this size and duration is a recalibration, not a dropout. */
 const MIN_RECALIBRATED_SAMPLE_COUNT = 60;
 const MIN_RECALIBRATED_S = 300;
@@ -33,6 +34,10 @@ function isPlausibleChange(from: AltitudeSample, to: AltitudeSample, sport: Spor
   );
 }
 
+function computeMedian(values: readonly number[]): number {
+  return [...values].sort((a, b) => a - b)[Math.floor(values.length / 2)];
+}
+
 /** Compares a sample with the median of a window that is symmetric, so that a slope passes. */
 function isSpike(sample: AltitudeSample, index: number, samples: AltitudeSample[]): boolean {
   let radius = Math.min(MEDIAN_RADIUS, index, samples.length - 1 - index);
@@ -45,7 +50,11 @@ function isSpike(sample: AltitudeSample, index: number, samples: AltitudeSample[
   if (isNearWindowEnds) return false;
 
   const windowM = samples.slice(index - radius, index + radius + 1).map(({ altM }) => altM);
-  return Math.abs(sample.altM - windowM.sort((a, b) => a - b)[radius]) > MIN_SPIKE_M;
+  if (Math.abs(sample.altM - computeMedian(windowM)) <= MIN_SPIKE_M) return false;
+
+  // A sparsely sampled summit is also far from the median, but is reached in even steps.
+  const stepsM = windowM.slice(1).map((altM, stepIndex) => Math.abs(altM - windowM[stepIndex]));
+  return Math.max(...stepsM) > SPIKE_STEP_RATIO * computeMedian(stepsM);
 }
 
 function splitIntoSegments(samples: AltitudeSample[], sport: Sport): Segment[] {

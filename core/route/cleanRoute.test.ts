@@ -89,9 +89,14 @@ describe('positions', () => {
 });
 
 describe('altitudes', () => {
-  it.each([1, 10, 30])('omit a dropout of one sample when samples are %d s apart', (intervalS) => {
-    expect(cleanAltitudes([500, 500, 400, 500, 500], intervalS)).toEqual(Array(5).fill(500));
-  });
+  it.each([1, 10, 30, 60])(
+    'omit a dropout of one sample when samples are %d s apart',
+    (intervalS) => {
+      expect(cleanAltitudes([500, 500, 500, 400, 500, 500, 500], intervalS)).toEqual(
+        Array(7).fill(500),
+      );
+    },
+  );
 
   it('omit a dropout of a minute', () => {
     const altitudesM = [...Array(100).fill(500), ...Array(60).fill(0), ...Array(100).fill(500)];

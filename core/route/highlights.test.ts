@@ -14,15 +14,20 @@ import { computeRouteProfile } from './profile';
 const LIFT = { durationS: 300, northM: 1500, climbM: 400 };
 const DESCENT = { durationS: 240, northM: -2000, climbM: -400 };
 
-function buildProfile(sport: Sport, legs: RouteLeg[], overrides: Partial<Activity> = {}) {
-  const points = buildRouteFromLegs(legs);
+function buildProfile(
+  sport: Sport,
+  legs: RouteLeg[],
+  { intervalS = 1, ...overrides }: Partial<Activity> & { intervalS?: number } = {},
+) {
+  const points = buildRouteFromLegs(legs, intervalS);
   const activity = buildActivityForRoute(points, overrides);
   return computeRouteProfile(cleanRoute(points, { sport }), activity);
 }
 
 describe('a downhill day', () => {
-  it('has 1 run, 400 m of descent and a top speed of 30 km/h', () => {
-    expect(findHighlights(buildProfile('snow', [LIFT, DESCENT]), 'snow', 'km')).toMatchObject([
+  it.each([1, 5, 10, 30, 60])('sampled every %d s has 1 run, 400 m and 30 km/h', (intervalS) => {
+    const profile = buildProfile('snow', [LIFT, DESCENT], { intervalS });
+    expect(findHighlights(profile, 'snow', 'km')).toMatchObject([
       { kind: 'runCount', count: 1 },
       { kind: 'descent', descentM: expect.closeTo(400) },
       { kind: 'topSpeed', speedMps: expect.closeTo(30 / 3.6) },
