@@ -26,7 +26,7 @@ class ObjectResponse(StreamingResponse):
         with closing(self._stream), self._budget.count_transfer():
             await super().__call__(scope, receive, send)
 
-    async def _read_chunks(self, remaining_bytes: int) -> AsyncIterator[memoryview]:
+    async def _read_chunks(self, remaining_bytes: int) -> AsyncIterator[memoryview | bytes]:
         while remaining_bytes > 0:
             # Allocated here: memory from a worker thread would stay in that thread's malloc arena.
             buffer = bytearray(min(remaining_bytes, self._budget.chunk_bytes))
@@ -35,3 +35,6 @@ class ObjectResponse(StreamingResponse):
                 raise EOFError(f"the stored object ended with {remaining_bytes=}")
             remaining_bytes -= byte_count
             yield memoryview(buffer)[:byte_count]
+            # Sending waits for the previous chunk to drain. Without this empty chunk, a slow
+            # client would occupy two buffers.
+            yield b""

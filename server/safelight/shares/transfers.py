@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator, Iterator
 from contextlib import contextmanager
 
-MIN_CHUNK_BYTES = 64 * 1024
+MIN_CHUNK_BYTES = 128 * 1024
 MAX_CHUNK_BYTES = 1024 * 1024
 TOTAL_CHUNK_BYTES = 8 * 1024 * 1024
 

@@ -1,3 +1,4 @@
+import asyncio
 import errno
 import os
 import secrets
@@ -25,6 +26,20 @@ def translate_disk_full_error() -> Iterator[None]:
         raise
 
 
+async def write_file(path: Path, chunks: AsyncIterator[bytes]) -> int:
+    """Write each chunk while the next one arrives, and return the size of the file."""
+    size_bytes = 0
+    async with aiofiles.open(path, "xb") as file:
+        chunk = await anext(chunks, None)
+        while chunk is not None:
+            write_task = asyncio.create_task(file.write(chunk))
+            try:
+                chunk = await anext(chunks, None)
+            finally:
+                size_bytes += await write_task
+    return size_bytes
+
+
 def sync_path(path: Path) -> None:
     descriptor = os.open(path, os.O_RDONLY)
     try:
@@ -50,11 +65,8 @@ class DiskStorage:
         self._require_free_space()
         path = self._staging_directory / f"{share_id}.{secrets.token_hex(8)}"
         try:
-            size_bytes = 0
             with translate_disk_full_error():
-                async with aiofiles.open(path, "xb") as file:
-                    async for chunk in chunks:
-                        size_bytes += await file.write(chunk)
+                size_bytes = await write_file(path, chunks)
             yield StagedObject(path.name, size_bytes)
         finally:
             path.unlink(missing_ok=True)
