@@ -119,6 +119,7 @@ export class FakeApiServer implements ApiConnection {
   isOffline = false;
   latencyMs = 0;
 
+  private responseGate: Promise<void> = Promise.resolve();
   private faultRules: FaultRule[] = [];
   private readonly requestListeners = new Set<() => void>();
 
@@ -129,6 +130,15 @@ export class FakeApiServer implements ApiConnection {
 
   clearFaults(): void {
     this.faultRules = [];
+  }
+
+  /** Holds every response until the returned function is called. */
+  pauseResponses(): () => void {
+    let resume = (): void => undefined;
+    this.responseGate = new Promise((resolve) => {
+      resume = resolve;
+    });
+    return resume;
   }
 
   listRequests(route: RouteName): RecordedRequest[] {
@@ -163,6 +173,7 @@ export class FakeApiServer implements ApiConnection {
     this.requests.push(recorded);
     this.requestListeners.forEach((listener) => listener());
 
+    await this.responseGate;
     if (this.latencyMs > 0) await delay(this.latencyMs);
     if (typeof fault === 'number') return createEmptyResponse(fault);
     if (fault === 'stalled') return rejectWhenAborted(request.signal);

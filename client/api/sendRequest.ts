@@ -20,6 +20,8 @@ export async function sendRequest<Result>(
   signal?.addEventListener('abort', abortRequest);
 
   function restartTimeout(): void {
+    // An aborted transfer can still report progress.
+    if (controller.signal.aborted) return;
     clearTimeout(timer);
     timer = setTimeout(abortRequest, timeoutMs);
   }

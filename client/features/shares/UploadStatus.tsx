@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,12 +10,10 @@ import { spacing } from '@core/theme/metrics';
 
 import { useUploadProgress } from './queries';
 
-/** Keeps the screen on, because the system suspends the upload when the phone locks. */
 export function UploadStatus({ shareId }: { shareId: string }): ReactElement {
   const { t } = useTranslation('shares');
   const { formatMegabytes } = useFormatter();
   const progress = useUploadProgress(shareId);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   const { sentBytes = 0, totalBytes = 1, completedItemCount = 0, itemCount = 0 } = progress ?? {};
   const total = formatMegabytes(totalBytes);

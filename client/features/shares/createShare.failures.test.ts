@@ -11,6 +11,7 @@ import {
 } from '@test/shares/shareFixture';
 
 import { createShare, MAX_FINALIZE_ATTEMPTS } from './createShare';
+import { cleanUpFailedShare } from './revokeShare';
 import { getRunningUploads } from './RunningUploads';
 import type { ShareFailure } from './share';
 import { REQUEST_TIMEOUT_MS, STALL_TIMEOUT_MS } from './shareApi';
@@ -204,6 +205,16 @@ describe('Retry', () => {
     expect(new Set(pathSegments.map((segments) => segments.at(-3))).size).toBe(2);
     expect(new Set(pathSegments.map((segments) => segments.at(-1))).size).toBe(uploads.length);
     expect(new Set(uploads.map(({ body }) => body.toString('hex'))).size).toBe(uploads.length);
+  });
+
+  it('is not undone when the first DELETE is answered after it', async () => {
+    const fixture = await createShareFixture();
+    const failedShare = await createFailedShare(fixture, { isDeleteDropped: true });
+    await createShare(fixture.services, failedShare, failedShare);
+
+    await cleanUpFailedShare(fixture.services, failedShare);
+
+    expect(await listStoredShares(fixture.services)).toMatchObject([{ state: 'active' }]);
   });
 
   it('sends the DELETE that the failed share still owes', async () => {

@@ -8,12 +8,10 @@ import {
 import { useEffect, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { playHaptic } from '@/components/haptics';
 import { showToast } from '@/components/toast';
 import { photoKeys } from '@/features/photos/queries';
 import { useServices } from '@/platform/ServicesContext';
 
-import { createShare, type ShareRequest } from './createShare';
 import { loadShareSource, type ShareSource } from './loadShareSource';
 import { refreshShares } from './refreshShares';
 import { discardShare } from './removeShares';
@@ -86,27 +84,6 @@ export function useUploadProgress(shareId: string): UploadProgress | null {
 export function useStopUpload(shareId: string): () => void {
   const runningUploads = getRunningUploads(useServices());
   return () => runningUploads.stop(shareId);
-}
-
-/** Opens the share sheet on success, also when the calling screen has closed by then. */
-export function useCreateShareMutation(): UseMutationResult<
-  Share,
-  Error,
-  { request: ShareRequest; replacedShare?: FailedShare }
-> {
-  const services = useServices();
-  return useMutation({
-    mutationFn: async ({ request, replacedShare }) => {
-      const share = await createShare(services, request, replacedShare);
-      if (share.state === 'active') {
-        playHaptic('success');
-        await sendShareLink(services, share);
-      } else if (share.failure !== 'stopped') {
-        playHaptic('error');
-      }
-      return share;
-    },
-  });
 }
 
 export function useSendShareLinkMutation(): UseMutationResult<void, Error, ActiveShare> {

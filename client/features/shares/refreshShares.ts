@@ -1,13 +1,17 @@
 import { hasStatus } from '@/api/errors';
 import type { Services } from '@/platform/Services';
 
-import { endShare } from './revokeShare';
+import { endShare, revokeShare } from './revokeShare';
 import type { ActiveShare } from './share';
 import { getShareStatus } from './shareApi';
 import { loadShareSecret } from './shareSecrets';
 import { listStoredShares, updateShare } from './shareStore';
 
 async function refreshShare(services: Services, share: ActiveShare): Promise<void> {
+  if (share.revocation === 'pending') {
+    await revokeShare(services, share);
+    return;
+  }
   const ownerSecret = await loadShareSecret(services, share.id, 'ownerSecret');
   if (ownerSecret === null) return;
   try {
@@ -20,7 +24,7 @@ async function refreshShare(services: Services, share: ActiveShare): Promise<voi
   }
 }
 
-/** Updates view counts and ends the shares that the server no longer has. */
+/** Updates view counts, repeats pending revocations and ends the shares that the server no longer has. */
 export async function refreshShares(services: Services): Promise<{ failedCount: number }> {
   const activeShares = (await listStoredShares(services)).filter(
     (share) => share.state === 'active',

@@ -13,13 +13,13 @@ export async function dismissShare(services: Services, share: FailedShare): Prom
     recipientLabel: null,
     isDismissed: true,
   }));
-  if (stored.state === 'failed' && stored.serverId === null) await removeShare(services, stored);
+  if (stored?.state === 'failed' && stored.serverId === null) await removeShare(services, stored);
 }
 
 /** Dismisses `share` and repeats its DELETE if that is still pending. */
 export async function discardShare(services: Services, share: FailedShare): Promise<void> {
   await dismissShare(services, share);
-  if (share.serverId !== null) await cleanUpFailedShare(services, { ...share, isDismissed: true });
+  if (share.serverId !== null) await cleanUpFailedShare(services, share);
 }
 
 /** Removes ended and failed shares. Active shares, their secrets and pending DELETEs stay. */

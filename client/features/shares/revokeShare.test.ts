@@ -111,6 +111,15 @@ describe('refreshShares', () => {
     expect(await listShares(fixture.services)).toMatchObject([{ state: 'revoked' }]);
   });
 
+  it('repeats a pending revocation', async () => {
+    fixture.server.addFault('deleteShare', 503, { repeatCount: 1 });
+    await revokeShare(fixture.services, share);
+
+    await refreshShares(fixture.services);
+
+    expect(await listResidue(fixture)).toEqual(NO_RESIDUE);
+  });
+
   it('reports a failure and changes nothing while offline', async () => {
     fixture.server.isOffline = true;
 

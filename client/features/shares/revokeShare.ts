@@ -38,7 +38,11 @@ export async function revokeShare(
   services: Services,
   share: ActiveShare,
 ): Promise<RevocationResult> {
-  await updateShare(services, share, (current) => ({ ...current, revocation: 'pending' }));
+  const stored = await updateShare(services, share, (current) => ({
+    ...current,
+    revocation: 'pending',
+  }));
+  if (stored === null) return 'revoked';
   const result = await sendRevocation(services, share.id, share.serverId);
   if (result === 'revoked') await endShare(services, share);
   if (result === 'rejected') {
@@ -58,5 +62,5 @@ export async function cleanUpFailedShare(services: Services, share: FailedShare)
   }
   await deleteShareSecrets(services, share.id);
   const stored = await updateShare(services, share, (current) => ({ ...current, serverId: null }));
-  if (stored.state === 'failed' && stored.isDismissed) await removeShare(services, stored);
+  if (stored?.state === 'failed' && stored.isDismissed) await removeShare(services, stored);
 }

@@ -1,3 +1,5 @@
+import { Mutex } from 'async-mutex';
+
 import { defineSingleton, type Services } from '@/platform/Services';
 import { defineRecordStore } from '@/storage/recordStore';
 
@@ -5,6 +7,8 @@ import { applyExpiry, shareSchema, type Share } from './share';
 import { deleteShareSecrets } from './shareSecrets';
 
 const getShareStore = defineRecordStore({ name: 'shares', version: 1, schema: shareSchema });
+/** Keeps an update that read a record from writing it back after its removal. */
+const getWriteMutex = defineSingleton(() => new Mutex());
 const getListeners = defineSingleton(() => new Set<() => void>());
 
 function notifyListeners(services: Services): void {
@@ -38,25 +42,26 @@ export async function saveShare(services: Services, share: Share): Promise<void>
 }
 
 /**
- * Applies `transition` to the stored record, unless that has left the state of `share`. A late
- * view count therefore cannot reactivate a revoked share. Returns the stored result.
+ * Applies `transition` to the stored record, unless that was removed or has left the state of
+ * `share`: a late response must not bring a share back. Returns the new record, or else null.
  */
-export async function updateShare<Current extends Share>(
+export function updateShare<Current extends Share>(
   services: Services,
   share: Current,
   transition: (current: Current) => Share,
-): Promise<Share> {
-  const result = await getShareStore(services).update(share.id, (stored) => {
-    const current = stored ?? share;
-    return current.state === share.state ? transition(current as Current) : current;
+): Promise<Share | null> {
+  return getWriteMutex(services).runExclusive(async () => {
+    const stored = await getShareStore(services).get(share.id);
+    if (stored?.state !== share.state) return null;
+    const updatedShare = transition(stored as Current);
+    await saveShare(services, updatedShare);
+    return updatedShare;
   });
-  notifyListeners(services);
-  return result;
 }
 
 /** The secrets go first: the secret store cannot list its keys, so only the record leads to them. */
 export async function removeShare(services: Services, share: Share): Promise<void> {
   await deleteShareSecrets(services, share.id);
-  await getShareStore(services).remove(share.id);
+  await getWriteMutex(services).runExclusive(() => getShareStore(services).remove(share.id));
   notifyListeners(services);
 }

@@ -22,6 +22,7 @@ export function DiscardLabelDialog({
 
   return (
     <ConfirmDialog
+      isDestructive
       isVisible={pendingAction !== null}
       title={t('form.discard.title')}
       message={t('form.discard.message')}

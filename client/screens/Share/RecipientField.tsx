@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Icon } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { MAX_RECIPIENT_LABEL_LENGTH } from '@/features/shares/share';
 import { colors } from '@core/theme/colors';
@@ -61,6 +62,7 @@ export function RecipientField({
           style={[styles.input, value === '' && styles.emptyInput]}
         />
       </View>
+      {!isDisabled && !isFocused && <Icon name="edit-2" size={16} color={colors.textMuted} />}
     </Pressable>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Icon, type IconName } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { useFormatter } from '@/features/settings/useFormatter';
+import { CreateLinkButton } from '@/features/shares/CreateLinkButton';
 import type { ShareRequest } from '@/features/shares/createShare';
 import { useSendShareLinkMutation, useStopUpload } from '@/features/shares/queries';
 import {
@@ -16,13 +17,11 @@ import {
   type Share,
 } from '@/features/shares/share';
 import { UploadStatus } from '@/features/shares/UploadStatus';
-import { toDeviceTime } from '@core/activity/localTime';
+import { useFormatDay } from '@/features/shares/useFormatDay';
 import { joinQuantity } from '@core/format/formatter';
 import type { SharePlan } from '@core/share/planShare';
 import { colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
-
-import { CreateLinkButton } from './CreateLinkButton';
 
 interface OutcomeProps {
   icon: IconName;
@@ -59,7 +58,7 @@ function DraftActions({ plan, request }: { plan: SharePlan; request: ShareReques
   return (
     <>
       <View style={styles.summary}>
-        <AppText variant="bodyStrong">{contents.filter(Boolean).join(', ')}</AppText>
+        <AppText variant="bodyStrong">{contents.filter(Boolean).join(' · ')}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>
           {t('contents.size', { size: joinQuantity(formatMegabytes(plan.estimatedBytes)) })}
         </AppText>
@@ -104,10 +103,10 @@ function FailureActions({
 
 function ReadyActions({ share }: { share: ActiveShare }): ReactElement {
   const { t } = useTranslation('shares');
-  const { formatDate } = useFormatter();
+  const formatDay = useFormatDay();
   const sendMutation = useSendShareLinkMutation();
   const sentences = [
-    t('ready.message', { date: formatDate(toDeviceTime(share.expiresAt), 'dayMonth') }),
+    t('ready.message', { date: formatDay(share.expiresAt) }),
     share.skippedMediaCount > 0 && t('ready.skipped', { count: share.skippedMediaCount }),
   ];
   return (
@@ -118,7 +117,7 @@ function ReadyActions({ share }: { share: ActiveShare }): ReactElement {
         title={t('ready.title')}
         message={sentences.filter(Boolean).join(' ')}
       />
-      <Button label={t('send.again')} icon="share" onPress={() => sendMutation.mutate(share)} />
+      <Button label={t('send.link')} icon="share" onPress={() => sendMutation.mutate(share)} />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { useShareSourceQuery, useSharesQuery } from '@/features/shares/queries';
 import type { RootScreenProps } from '@/navigation/routes';
 import { radii, spacing } from '@core/theme/metrics';
 
-import { CARD_ASPECT_RATIO } from './PreviewCardView';
+import { CARD_ASPECT_RATIO } from './cardLayout';
 import { ShareForm } from './ShareForm';
 import { ShareLayout } from './ShareLayout';
 import { useCurrentShare } from './useCurrentShare';

@@ -4,38 +4,27 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { useIsOnline } from '@/features/connectivity/useIsOnline';
-import { useFormatter } from '@/features/settings/useFormatter';
-import { useCreateShareMutation, useDiscardShareMutation } from '@/features/shares/queries';
+import { CreateLinkButton } from '@/features/shares/CreateLinkButton';
+import { useDiscardShareMutation } from '@/features/shares/queries';
 import type { FailedShare } from '@/features/shares/share';
-import { toDeviceTime } from '@core/activity/localTime';
+import { useFormatDay } from '@/features/shares/useFormatDay';
 import { colors } from '@core/theme/colors';
 
 import { cardButtonProps, ShareCard } from './ShareCard';
 import { ShareHeading } from './ShareHeading';
 
 export function FailedShareCard({ share }: { share: FailedShare }): ReactElement {
-  const { t } = useTranslation(['shares', 'common']);
-  const { formatDate } = useFormatter();
-  const isOnline = useIsOnline();
-  const retryMutation = useCreateShareMutation();
+  const { t } = useTranslation('shares');
+  const formatDay = useFormatDay();
   const discardMutation = useDiscardShareMutation();
-  const date = formatDate(toDeviceTime(share.createdAt), 'dayMonth');
+  const date = formatDay(share.createdAt);
 
   return (
     <ShareCard
       share={share}
       actions={
         <>
-          <Button
-            {...cardButtonProps}
-            label={isOnline ? t('common:actions.retry') : t('form.offline')}
-            icon={isOnline ? 'rotate-cw' : undefined}
-            variant={isOnline ? 'primary' : 'secondary'}
-            disabled={!isOnline}
-            isLoading={retryMutation.isPending}
-            onPress={() => retryMutation.mutate({ request: share, replacedShare: share })}
-          />
+          <CreateLinkButton {...cardButtonProps} request={share} replacedShare={share} />
           <Button
             {...cardButtonProps}
             label={t('list.remove')}
