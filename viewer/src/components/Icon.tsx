@@ -5,11 +5,11 @@ import alignCenter from 'feather-icons/dist/icons/align-center.svg?raw';
 import chevronLeft from 'feather-icons/dist/icons/chevron-left.svg?raw';
 import chevronRight from 'feather-icons/dist/icons/chevron-right.svg?raw';
 import clock from 'feather-icons/dist/icons/clock.svg?raw';
-import cloud from 'feather-icons/dist/icons/cloud.svg?raw';
 import cloudDrizzle from 'feather-icons/dist/icons/cloud-drizzle.svg?raw';
 import cloudLightning from 'feather-icons/dist/icons/cloud-lightning.svg?raw';
 import cloudRain from 'feather-icons/dist/icons/cloud-rain.svg?raw';
 import cloudSnow from 'feather-icons/dist/icons/cloud-snow.svg?raw';
+import cloud from 'feather-icons/dist/icons/cloud.svg?raw';
 import grid from 'feather-icons/dist/icons/grid.svg?raw';
 import heart from 'feather-icons/dist/icons/heart.svg?raw';
 import image from 'feather-icons/dist/icons/image.svg?raw';
@@ -32,7 +32,7 @@ import wifiOff from 'feather-icons/dist/icons/wifi-off.svg?raw';
 import wind from 'feather-icons/dist/icons/wind.svg?raw';
 import x from 'feather-icons/dist/icons/x.svg?raw';
 import zap from 'feather-icons/dist/icons/zap.svg?raw';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 /** By their Feather names, which core/ also uses. */
 const ICON_MARKUP = {
@@ -78,7 +78,8 @@ interface IconProps {
   isFilled?: boolean;
 }
 
-export function Icon({ name, size, isFilled = false }: IconProps): ReactElement {
+/** Memoized, because React parses the markup again on every render. */
+export const Icon = memo(function Icon({ name, size, isFilled = false }: IconProps): ReactElement {
   return (
     <span
       className={isFilled ? 'icon icon-filled' : 'icon'}
@@ -87,4 +88,4 @@ export function Icon({ name, size, isFilled = false }: IconProps): ReactElement 
       dangerouslySetInnerHTML={{ __html: ICON_MARKUP[name] }}
     />
   );
-}
+});

@@ -162,10 +162,14 @@
 
 @keyframes develop {
   from {
-    filter: sepia(1) saturate(4) brightness(0.15);
+    filter: sepia(1) hue-rotate(-18deg) saturate(4) brightness(0.15);
   }
 
   40% {
-    filter: sepia(1) saturate(3) brightness(0.7);
+    filter: sepia(1) hue-rotate(-18deg) saturate(3) brightness(0.7);
+  }
+
+  to {
+    filter: sepia(0) hue-rotate(0) saturate(1) brightness(1);
   }
 }

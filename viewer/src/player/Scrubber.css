@@ -20,7 +20,7 @@
   margin-left: auto;
 }
 
-@container (width < 280px) {
+@container (width < 17.5rem) {
   .scrubber-readouts .accent + .scrubber-heart-rate {
     display: none;
   }
@@ -69,7 +69,10 @@
   background: var(--color-control-track);
 }
 
-.scrubber-played {
+.scrubber-played,
+.scrubber-played > div {
+  overflow: hidden;
+  pointer-events: none;
   will-change: transform;
 }
 

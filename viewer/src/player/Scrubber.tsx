@@ -1,6 +1,6 @@
 import './Scrubber.css';
 
-import { useMemo, useRef, type PointerEvent, type ReactElement } from 'react';
+import { useMemo, useRef, type PointerEvent, type ReactElement, type Ref } from 'react';
 
 import { controls as controlStrings, strip as stripStrings } from '@/locales/en/story.json';
 import { formatDuration } from '@core/format/formatter';
@@ -15,6 +15,13 @@ import { interpolate } from '../strings';
 
 /** The strip's own coordinates; CSS stretches it to the available width. */
 const STRIP_SIZE = { width: 1000, height: 44 };
+
+/** `getOffset` returns a fraction of the element's own width. */
+function useTranslationRef(getOffset: (progress: number) => number): Ref<HTMLDivElement> {
+  return useAnimatedRef((element, { progress }) => {
+    element.style.transform = `translateX(${100 * getOffset(progress)}%)`;
+  });
+}
 
 function Readouts(): ReactElement {
   const { story, formatter } = usePlayer();
@@ -71,12 +78,10 @@ export function Scrubber(): ReactElement {
       total: formatDuration(story.activity.durationS),
     });
   });
-  const playedRef = useAnimatedRef((element, { progress }) => {
-    element.style.clipPath = `inset(0 ${100 * (1 - progress)}% 0 0)`;
-  });
-  const thumbRef = useAnimatedRef((element, { progress }) => {
-    element.style.transform = `translateX(${100 * progress}%)`;
-  });
+  // The clip and its content move in opposite directions, which reveals without repainting.
+  const playedClipRef = useTranslationRef((progress) => progress - 1);
+  const playedContentRef = useTranslationRef((progress) => 1 - progress);
+  const thumbRef = useTranslationRef((progress) => progress);
 
   function seekToPointer(event: PointerEvent): void {
     if (!event.currentTarget.hasPointerCapture(event.pointerId)) return;
@@ -113,8 +118,10 @@ export function Scrubber(): ReactElement {
         <div className="scrubber-layer">
           <Strip geometry={geometry} />
         </div>
-        <div ref={playedRef} className="scrubber-layer scrubber-played">
-          <Strip geometry={geometry} />
+        <div ref={playedClipRef} className="scrubber-layer scrubber-played">
+          <div ref={playedContentRef}>
+            <Strip geometry={geometry} />
+          </div>
         </div>
         {story.segments.map(({ progress }, index) => (
           <span key={index} className="scrubber-mark" style={{ left: `${100 * progress}%` }} />

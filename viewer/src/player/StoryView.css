@@ -1,3 +1,8 @@
+/* The story does not scroll, so large text is limited to what leaves room for the map. */
+html:has(.story) {
+  font-size: min(100%, max(18px, 2.6vmin));
+}
+
 .story {
   position: fixed;
   inset: 0;
