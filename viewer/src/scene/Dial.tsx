@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { counters as counterStrings, noRoute } from '@/locales/en/story.json';
+import { counters as counterStrings } from '@/locales/en/story.json';
 import { computeCamera } from '@core/story/camera';
 import { DIAL_RADIUS } from '@core/story/dial';
 import type { StoryLayout } from '@core/story/layout';
@@ -28,7 +28,7 @@ export function Dial({ layout }: { layout: StoryLayout }): ReactElement {
         <DialTicks />
       </svg>
       <div ref={counterRef} className="fill dial-counter" data-kind={kind}>
-        <p className="text-label muted">{noRoute}</p>
+        <p className="text-label muted">No route recorded</p>
         <p className="text-number-display">{quantity.value}</p>
         <p className="text-heading secondary">{quantity.unit || counterStrings[kind]}</p>
       </div>
