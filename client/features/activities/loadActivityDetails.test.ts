@@ -86,6 +86,13 @@ test('rejects for a workout that is not in the store', async () => {
   await expect(openStory(createTestServices())).rejects.toThrow(ActivityNotFoundError);
 });
 
+test('does not report a workout as gone when the store could not be listed', async () => {
+  const services = createTestServices({ workouts: [workout] });
+  services.health.remainingReadCount = 0;
+
+  await expect(openStory(services)).rejects.toThrow('state=quotaExceeded');
+});
+
 describe('a route that needs consent', () => {
   async function createConsentServices() {
     const services = await createImportedServices({ workouts: [workout] });

@@ -12,8 +12,13 @@ export async function requireActivity(
 ): Promise<StoredActivity> {
   const cached = await findStoredActivity(services, activityId);
   if (cached !== null) return cached;
-  await getActivityImporter(services).start().summaries;
+  const importer = getActivityImporter(services);
+  await importer.start().summaries;
   const imported = await findStoredActivity(services, activityId);
-  if (imported === null) throw new ActivityNotFoundError(activityId);
-  return imported;
+  if (imported !== null) return imported;
+  const { state } = importer.getStatus();
+  if (state === 'failed' || state === 'quotaExceeded') {
+    throw new Error(`The import for activityId=${activityId} stopped with state=${state}`);
+  }
+  throw new ActivityNotFoundError(activityId);
 }

@@ -8,8 +8,6 @@ import { useServices } from '@/platform/ServicesContext';
 import { AssetPlaceholder, type PlaceholderReason } from './AssetPlaceholder';
 import { useIsAssetInCloudQuery } from './queries';
 
-const FADE_DURATION_MS = 120;
-
 interface AssetImageProps {
   assetId: string;
   contentFit?: ImageContentFit;
@@ -58,7 +56,6 @@ export function AssetImage({
           recyclingKey={assetId}
           cachePolicy="memory"
           contentFit={contentFit}
-          transition={FADE_DURATION_MS}
           onLoad={() => setLastResult({ assetId, wasOnline: isOnline, isLoaded: true })}
           onError={() => setLastResult({ assetId, wasOnline: isOnline, isLoaded: false })}
           style={StyleSheet.absoluteFill}

@@ -7,17 +7,14 @@ import { createTestServices } from '@test/createTestServices';
 import { buildFakeAsset, buildFakeWorkout } from '@test/fakeBuilders';
 import { renderApp } from '@test/renderApp';
 
-import type { FakeAsset } from '../../../dev/fakes/FakePhotoLibrary';
-
 const MISSING_TEXT = 'No longer in your library';
-
 const workout = buildFakeWorkout({ start: START, route: buildRoute() });
 const location = { lat: 47 + 5000 / METERS_PER_DEGREE, lon: 8 };
 const photoAt1010 = buildFakeAsset({ id: '10:10', takenAt: START + 10 * MINUTE_MS });
 const photoAt1030 = buildFakeAsset({ id: '10:30', takenAt: START + 30 * MINUTE_MS, location });
 const photoAt1200 = buildFakeAsset({ id: '12:00', takenAt: START + 2 * HOUR_MS, location });
 
-function createServices(assets: FakeAsset[] = [photoAt1010, photoAt1030, photoAt1200]) {
+function createServices(assets = [photoAt1010, photoAt1030, photoAt1200]) {
   return createTestServices({ workouts: [workout], assets });
 }
 
