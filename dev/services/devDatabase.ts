@@ -4,24 +4,39 @@ import type { CacheDatabase, SqlConnection, SqlValue } from '@/platform/database
 
 const CACHE_DATABASE_NAME = 'dev-health-cache.db';
 
-function containsBlob(row: unknown): boolean {
-  return Object.values(row as object).some((value) => value instanceof Uint8Array);
+type SqlRow = Record<string, SqlValue>;
+
+function decodeHex(hex: string): Uint8Array {
+  return Uint8Array.from({ length: hex.length / 2 }, (_, index) =>
+    parseInt(hex.slice(2 * index, 2 * index + 2), 16),
+  );
 }
 
 /**
  * In a browser, expo-sqlite's `getAllAsync` returns each BLOB as a view of memory that the next row
- * overwrites. Such a result is read again one row at a time.
+ * overwrites. Such a result is read again with its BLOB columns as text.
  */
 async function readAllRows<Row>(
   database: SQLiteDatabase,
   sql: string,
   parameters: SqlValue[],
 ): Promise<Row[]> {
-  const rows = await database.getAllAsync<Row>(sql, parameters);
-  if (rows.length < 2 || !containsBlob(rows[0])) return rows;
-  const intactRows: Row[] = [];
-  for await (const row of database.getEachAsync<Row>(sql, parameters)) intactRows.push(row);
-  return intactRows;
+  const rows = await database.getAllAsync<SqlRow>(sql, parameters);
+  const columns = Object.keys(rows[0] ?? {});
+  const blobColumns = columns.filter((column) => rows[0][column] instanceof Uint8Array);
+  if (rows.length < 2 || blobColumns.length === 0) return rows as Row[];
+
+  const selection = columns.map((column) =>
+    blobColumns.includes(column) ? `hex("${column}") AS "${column}"` : `"${column}"`,
+  );
+  const hexRows = await database.getAllAsync<SqlRow>(
+    `SELECT ${selection.join()} FROM (${sql})`,
+    parameters,
+  );
+  for (const row of hexRows) {
+    for (const column of blobColumns) row[column] = decodeHex(String(row[column]));
+  }
+  return hexRows as Row[];
 }
 
 export async function openDevDatabase(name: string): Promise<SqlConnection> {
