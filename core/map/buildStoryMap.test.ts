@@ -102,6 +102,12 @@ describe('at the edge of a region', () => {
     expect((await buildMap(austrianMountains, 600)).hasStreetDetail).toBe(false);
   });
 
+  it('leaves out a region that the route does not enter', async () => {
+    const lakeZurich = { lat: 47.27, lon: 8.68 };
+
+    expect((await buildMap(lakeZurich, 30_000)).attribution).not.toContain('OpenStreetMap');
+  });
+
   it('has no street detail when most of the route is outside', async () => {
     const center = { ...MONTEVIDEO_NORTH_EDGE, lat: MONTEVIDEO_NORTH_EDGE.lat + 0.01 };
 

@@ -35,7 +35,9 @@ export async function rankStreetMaps(
     for (const sample of samples) {
       if (await isPointCovered(grid, archive, sample)) coveredSamples.push(sample);
     }
-    coverages.push({ archive, coveredSamples });
+    // An overlay that misses the route would be an isolated patch of detail in the margin.
+    if (coveredSamples.length > 0 || !archive.isOverlay)
+      coverages.push({ archive, coveredSamples });
   }
   coverages.sort((first, second) => second.coveredSamples.length - first.coveredSamples.length);
 
