@@ -44,7 +44,7 @@ for (const isWide of [false, true]) {
       await expect(page.locator('img')).toHaveCSS('filter', 'none');
       await capture(page, 'cover');
       await getButton(page, /^Play story/).click();
-      await page.keyboard.press('k');
+      await getButton(page, 'Pause').click();
       await capture(page, 'title');
       await page.keyboard.press('Home');
       await scrubTo(page, 0.62);
@@ -65,6 +65,8 @@ for (const isWide of [false, true]) {
       for (let count = 0; count < 7; count++) await page.keyboard.press('ArrowRight');
       await capture(page, 'collage');
       await page.keyboard.press('End');
+      await expect(page.locator('.media-placeholder')).toHaveCount(0);
+      await page.evaluate(() => Promise.all([...document.images].map((image) => image.decode())));
       await capture(page, 'many-photos-end');
       await getButton(page, 'Gallery').click();
       await capture(page, 'gallery');

@@ -83,7 +83,7 @@ test('a share revoked between the page and the manifest is no longer available',
 test('a 410 for a photo in mid-story ends the story', async ({ page }) => {
   const share = await publishShare(await buildTreadmillStory(buildPhotos(9)));
   await openPausedStory(page, share.link);
-  await page.waitForLoadState('networkidle');
+  await expect(page.locator('.segment img')).toHaveCount(3);
   await share.revoke();
   await scrubTo(page, 0.9);
   await expect(getHeading(page)).toHaveText(GONE);

@@ -24,7 +24,8 @@ test('playback starts before any media has arrived', async ({ page }) => {
 });
 
 test('only the photos just ahead of the playhead are downloaded', async ({ page }) => {
-  const { link, media } = await publishShare(await buildRunStory(buildPhotos(9)));
+  const photos = buildPhotos(9).map((photo) => ({ ...photo, fraction: 0.9 + photo.fraction / 10 }));
+  const { link, media } = await publishShare(await buildRunStory(photos));
   const urls = recordRequests(page);
   await openPausedStory(page, link);
   const listRequestedIds = () => urls.flatMap((url) => url.split('/objects/').slice(1)).sort();
@@ -60,12 +61,17 @@ test('a photo becomes a pin that opens it', async ({ page }) => {
 });
 
 test('a clip in several objects plays muted in its segment', async ({ page }) => {
-  const story = await buildRunStory([buildClip(0.02)]);
-  await playStory(page, (await publishShare(story, { clipPartBytes: 50_000 })).link);
-  await page.waitForFunction(() => {
-    const video = document.querySelector('video');
-    return video?.muted && !video.paused && video.currentTime > 0 && video.videoWidth === 1280;
+  const story = await buildRunStory([buildClip(0.5)]);
+  await openPausedStory(page, (await publishShare(story, { clipPartBytes: 50_000 })).link);
+  await scrubTo(page, 0.5);
+  const video = page.locator('video');
+  await expect(video).toHaveJSProperty('videoWidth', 1280);
+  const isMutedWhenPlayed = await video.evaluate((element: HTMLVideoElement) => {
+    const result = new Promise((resolve) => (element.onplay = () => resolve(element.muted)));
+    dispatchEvent(new KeyboardEvent('keydown', { key: 'k' }));
+    return result;
   });
+  expect(isMutedWhenPlayed).toBe(true);
 });
 
 test('a tap on a clip plays it with sound', async ({ page }) => {

@@ -1,10 +1,12 @@
+import './Markers.css';
+
 import type { ReactElement, ReactNode } from 'react';
 
 import { media as mediaStrings } from '@/locales/en/story.json';
-import { computeCamera } from '@core/story/camera';
+import { computeCamera, projectToScreen, type Camera } from '@core/story/camera';
 import type { Frame } from '@core/story/frame';
 import type { StoryLayout } from '@core/story/layout';
-import { getMarkerCenter, type Marker } from '@core/story/markers';
+import { computeEdgeOpacity, getLeader, getMarkerCenter, type Marker } from '@core/story/markers';
 import { computePinOpacity } from '@core/story/mediaAnimation';
 import { describeMoment, HIGHLIGHT_ICONS } from '@core/story/readouts';
 
@@ -15,89 +17,110 @@ import { usePlayer } from '../playback/PlayerContext';
 import { interpolate } from '../strings';
 
 const START_MARKER_SIZE = 11;
-const HEAD_MARKER_SIZE = 32;
-const NO_OFFSET = { x: 0, y: 0 };
+/** At the end the head shrinks by this fraction, and remains as the finish. */
+const HEAD_SHRINKAGE = 0.4;
 
 interface MarkerViewProps {
   layout: StoryLayout;
-  getMarker: (frame: Frame) => Marker;
-  getOpacity: (frame: Frame) => number;
-  className?: string;
-  children?: ReactNode;
+  marker: Marker;
+  getOpacity?: (frame: Frame, camera: Camera) => number;
+  children: ReactNode;
 }
 
-function MarkerView(props: MarkerViewProps): ReactElement {
-  const { layout, getMarker, getOpacity, className = '', children } = props;
+/** A box of constant size whose center follows a point of the map. */
+function MarkerView({ layout, marker, getOpacity, children }: MarkerViewProps): ReactElement {
+  const { size } = marker;
+  const leader = getLeader(marker);
   const ref = useAnimatedRef((element, frame) => {
-    const marker = getMarker(frame);
-    const { x, y } = getMarkerCenter(computeCamera(layout.cameraPath, frame.positionS), marker);
-    element.style.width = `${marker.size}px`;
-    setOpacity(element, getOpacity(frame));
-    element.style.transform = `translate(${x - marker.size / 2}px, ${y - marker.size / 2}px)`;
+    const camera = computeCamera(layout.cameraPath, frame.positionS);
+    const opacity = getOpacity?.(frame, camera) ?? 1;
+    setOpacity(element, opacity);
+    if (opacity === 0) return;
+    const { x, y } = getMarkerCenter(camera, marker);
+    element.style.transform = `translate(${x - size / 2}px, ${y - size / 2}px)`;
   });
   return (
-    <div ref={ref} className={`marker ${className}`}>
+    <div ref={ref} className="marker" style={{ width: size, height: size }}>
+      {leader && (
+        <span
+          className="marker-leader"
+          style={{ width: leader.length, rotate: `${leader.angleRad}rad` }}
+        />
+      )}
       {children}
     </div>
   );
 }
 
-export function Markers({ layout }: { layout: StoryLayout }): ReactElement {
+function Pin({
+  layout,
+  segmentIndex,
+}: {
+  layout: StoryLayout;
+  segmentIndex: number;
+}): ReactElement {
   const { story, formatter, openGallery } = usePlayer();
+  const marker = layout.pins[segmentIndex];
+  const { mediaIndices } = story.segments[segmentIndex];
+  const [mediaIndex] = mediaIndices;
+  const moment = describeMoment(story, mediaIndex, formatter);
+  return (
+    <MarkerView
+      layout={layout}
+      marker={marker}
+      getOpacity={(frame, camera) =>
+        computePinOpacity(frame, segmentIndex) *
+        computeEdgeOpacity(camera, marker, layout.viewport.stage)
+      }
+    >
+      {mediaIndices.length > 1 && <span className="fill pin-stack" />}
+      <button
+        type="button"
+        className="fill pin"
+        tabIndex={-1}
+        aria-label={interpolate(mediaStrings.showPin, { moment })}
+        onClick={() => openGallery(mediaIndex)}
+      >
+        <span className="fill pin-frame">
+          <MediaImage mediaId={story.media[mediaIndex].id} priority="background" />
+        </span>
+      </button>
+    </MarkerView>
+  );
+}
+
+export function Markers({ layout }: { layout: StoryLayout }): ReactElement {
+  const { story } = usePlayer();
+  const start = { anchor: story.keyframes[0], offset: { x: 0, y: 0 }, size: START_MARKER_SIZE };
   const reachedPinCount = usePlaybackState(
     ({ frame }) => frame.segmentIndex + (frame.phase === 'media' ? 1 : 0),
   );
+  const headRef = useAnimatedRef((element, { positionS, head, summaryOpacity }) => {
+    const { x, y } = projectToScreen(computeCamera(layout.cameraPath, positionS), head);
+    const scale = 1 - HEAD_SHRINKAGE * summaryOpacity;
+    element.style.transform = `translate(${x}px, ${y}px) scale(${scale})`;
+  });
   return (
-    <div>
-      <MarkerView
-        layout={layout}
-        className="marker-start"
-        getMarker={() => ({
-          anchor: story.keyframes[0],
-          offset: NO_OFFSET,
-          size: START_MARKER_SIZE,
-        })}
-        getOpacity={(frame) => frame.overlayOpacity}
-      />
-      {layout.pins.slice(0, reachedPinCount).map((pin, segmentIndex) => {
-        const [mediaIndex] = story.segments[segmentIndex].mediaIndices;
-        const moment = describeMoment(story, mediaIndex, formatter);
-        return (
-          <MarkerView
-            key={segmentIndex}
-            layout={layout}
-            getMarker={() => pin}
-            getOpacity={(frame) => computePinOpacity(frame, segmentIndex)}
-          >
-            <button
-              type="button"
-              className="fill pin"
-              tabIndex={-1}
-              aria-label={interpolate(mediaStrings.showPin, { moment })}
-              onClick={() => openGallery(mediaIndex)}
-            >
-              <MediaImage mediaId={story.media[mediaIndex].id} priority="background" />
-            </button>
-          </MarkerView>
-        );
-      })}
+    <>
+      <MarkerView layout={layout} marker={start}>
+        <span className="fill marker-start" />
+      </MarkerView>
+      <div ref={headRef} className="marker marker-head" />
       {layout.highlightMarkers.map((marker) => (
         <MarkerView
           key={marker.kind}
           layout={layout}
-          className="marker-highlight"
-          getMarker={() => marker}
+          marker={marker}
           getOpacity={(frame) => frame.summaryOpacity}
         >
-          <Icon name={HIGHLIGHT_ICONS[marker.kind]} size={12} isFilled />
+          <span className="fill marker-highlight">
+            <Icon name={HIGHLIGHT_ICONS[marker.kind]} size={12} isFilled />
+          </span>
         </MarkerView>
       ))}
-      <MarkerView
-        layout={layout}
-        className="marker-head"
-        getMarker={({ head }) => ({ anchor: head, offset: NO_OFFSET, size: HEAD_MARKER_SIZE })}
-        getOpacity={(frame) => frame.overlayOpacity - frame.summaryOpacity}
-      />
-    </div>
+      {layout.pins.slice(0, reachedPinCount).map((_, segmentIndex) => (
+        <Pin key={segmentIndex} layout={layout} segmentIndex={segmentIndex} />
+      ))}
+    </>
   );
 }

@@ -44,62 +44,12 @@
   will-change: transform;
 }
 
-.marker,
 .dial {
   position: absolute;
   top: 0;
   left: 0;
-  display: grid;
-  place-content: center;
   aspect-ratio: 1;
   border-radius: var(--radius-full);
-}
-
-.marker {
-  pointer-events: none;
-  will-change: transform, opacity;
-}
-
-.marker-start {
-  border: 2px solid var(--color-accent);
-  background: var(--color-background);
-}
-
-.marker-head {
-  background: color-mix(in srgb, var(--color-accent) 22%, transparent);
-}
-
-.marker-head::before {
-  content: '';
-  width: 10px;
-  height: 10px;
-  border: 3px solid var(--color-accent);
-  border-radius: inherit;
-  background: var(--color-route-bright);
-}
-
-.marker-highlight {
-  background: var(--color-route-bright);
-  color: var(--color-text-inverse);
-  box-shadow: 0 0 0 2px var(--color-background);
-}
-
-.pin {
-  overflow: hidden;
-  border: 2px solid var(--color-text);
-  border-radius: var(--radius-sm);
-  background: var(--color-surface);
-  box-shadow: 0 3px 10px var(--color-background);
-  pointer-events: auto;
-  transition: scale 0.15s;
-}
-
-.pin:hover,
-.pin:active {
-  scale: 1.12;
-}
-
-.dial {
   background: linear-gradient(var(--color-surface-top), var(--color-tab-bar));
 }
 
