@@ -55,12 +55,17 @@ function DraftActions({ plan, request }: { plan: SharePlan; request: ShareReques
     photoCount > 0 && t('contents.photos', { count: photoCount }),
     clipCount > 0 && t('contents.clips', { count: clipCount }),
   ];
+  const omittedCount = Object.values(plan.omittedCounts).reduce((sum, count) => sum + count);
+  const details = [
+    t('contents.size', { size: joinQuantity(formatMegabytes(plan.estimatedBytes)) }),
+    omittedCount > 0 && t('contents.omitted', { omittedCount }),
+  ];
   return (
     <>
       <View style={styles.summary}>
         <AppText variant="bodyStrong">{contents.filter(Boolean).join(' · ')}</AppText>
         <AppText variant="caption" color={colors.textSecondary}>
-          {t('contents.size', { size: joinQuantity(formatMegabytes(plan.estimatedBytes)) })}
+          {details.filter(Boolean).join(' · ')}
         </AppText>
       </View>
       <CreateLinkButton request={request} />

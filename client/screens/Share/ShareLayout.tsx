@@ -1,4 +1,5 @@
 import { useHeaderHeight } from '@react-navigation/elements';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
@@ -9,10 +10,12 @@ import {
 } from 'react-native';
 
 import { Screen, useContentBottomPadding } from '@/components/Screen';
+import { applyOpacity, colors } from '@core/theme/colors';
 import { spacing } from '@core/theme/metrics';
 
 /** With less room, as above a keyboard or with large text, the footer scrolls with the form. */
 const MIN_PINNED_FOOTER_LAYOUT_HEIGHT = 440;
+const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
 
 interface ShareLayoutProps {
   children: ReactNode;
@@ -55,7 +58,12 @@ export function ShareLayout({ children, footer, focusedFieldY }: ShareLayoutProp
             {children}
             {!isFooterPinned && footer}
           </ScrollView>
-          {isFooterPinned && <View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
+          {isFooterPinned && (
+            <View style={[styles.footer, { paddingBottom }]}>
+              <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+              {footer}
+            </View>
+          )}
         </View>
       </KeyboardAvoidingView>
     </Screen>
@@ -65,5 +73,17 @@ export function ShareLayout({ children, footer, focusedFieldY }: ShareLayoutProp
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
-  footer: { paddingHorizontal: spacing.lg },
+  footer: {
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: colors.background,
+  },
+  fade: {
+    position: 'absolute',
+    top: -spacing.lg,
+    right: 0,
+    left: 0,
+    height: spacing.lg,
+    pointerEvents: 'none',
+  },
 });

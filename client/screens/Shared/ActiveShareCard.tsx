@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -16,6 +16,9 @@ import { colors } from '@core/theme/colors';
 import { cardButtonProps, ShareCard } from './ShareCard';
 import { ShareHeading } from './ShareHeading';
 
+/** In a narrower window, or with larger text, the statistics move below the heading. */
+const MIN_SIDE_BY_SIDE_WIDTH = 360;
+
 export function ActiveShareCard({
   share,
   now,
@@ -29,9 +32,22 @@ export function ActiveShareCard({
   const revokeMutation = useRevokeShareMutation();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  const { width, fontScale } = useWindowDimensions();
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH * fontScale;
   const daysLeft = computeDaysLeft(share.expiresAt, now);
   const sentDate = formatDay(share.createdAt);
   const expiryDate = formatDay(share.expiresAt);
+
+  const statistics = (
+    <View style={isSideBySide ? styles.statisticsColumn : styles.statisticsRow}>
+      <QuantityText
+        quantity={{ value: String(daysLeft), unit: t('list.daysLeft', { count: daysLeft }) }}
+      />
+      <AppText variant="caption" color={colors.textSecondary}>
+        {t('list.views', { count: share.viewCount })}
+      </AppText>
+    </View>
+  );
 
   function revoke(): void {
     setIsConfirming(false);
@@ -68,18 +84,9 @@ export function ActiveShareCard({
         }
       >
         <ShareHeading share={share} detail={t('list.sentOn', { date: sentDate })}>
-          <View style={styles.statistics}>
-            <QuantityText
-              quantity={{
-                value: String(daysLeft),
-                unit: ` ${t('list.daysLeft', { count: daysLeft })}`,
-              }}
-            />
-            <AppText variant="caption" color={colors.textSecondary} style={styles.viewCount}>
-              {t('list.views', { count: share.viewCount })}
-            </AppText>
-          </View>
+          {isSideBySide && statistics}
         </ShareHeading>
+        {!isSideBySide && statistics}
         {share.revocation !== null && !revokeMutation.isPending && (
           <AppText role="alert" variant="caption" color={colors.danger}>
             {t(`unshare.status.${share.revocation}`, { date: expiryDate })}
@@ -105,6 +112,11 @@ export function ActiveShareCard({
 }
 
 const styles = StyleSheet.create({
-  statistics: { alignItems: 'flex-end', maxWidth: '45%' },
-  viewCount: { textAlign: 'right' },
+  statisticsColumn: { alignItems: 'flex-end' },
+  statisticsRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
 });
