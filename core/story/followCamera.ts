@@ -8,7 +8,7 @@ import type { Rect, Story } from './types';
 
 const SAMPLES_PER_SECOND = 10;
 const PAN_SMOOTHING_RADIUS = 7;
-const ZOOM_SMOOTHING_RADIUS = 10;
+const ZOOM_SMOOTHING_RADIUS = 14;
 /** The head stays within this fraction of the stage, measured from its center. */
 const HEAD_RANGE = 0.8;
 /** The zoom keeps the head's mean speed on screen in this range, in stage lengths a second. */

@@ -14,9 +14,10 @@ import {
 
 import { computeCamera, fitCamera, projectToScreen } from './camera';
 import { computeFrame } from './frame';
+import { layoutLabelLayers } from './labelLayers';
 import { layoutStory } from './layout';
 import { computeRouteLayerOpacity, MAX_BITMAP_SIDE_PX } from './mapLayers';
-import { getMarkerCenter } from './markers';
+import { computeEdgeOpacity, getLeader, getMarkerCenter } from './markers';
 import { getEndPositionS, START_POSITION_S } from './timeline';
 import type { Rect } from './types';
 
@@ -123,6 +124,17 @@ describe('the camera', () => {
     expect(getCamera(10).x).toBeCloseTo(getCamera(10.6).x);
   });
 
+  it('keeps a positive scale when large text leaves no stage', () => {
+    const stage = { x: 0, y: 300, width: 320, height: -20 };
+    const { getCamera } = prepareStory(
+      'loop',
+      buildViewport(320, 568, { stage, summaryStage: stage }),
+    );
+    expect(
+      Math.min(...[-2, 10, 35].map((positionS) => getCamera(positionS).scale)),
+    ).toBeGreaterThan(0);
+  });
+
   it('stays on the whole route with Reduce Motion', () => {
     const { layout, getCamera } = prepareStory(
       'loop',
@@ -138,7 +150,51 @@ describe('the camera', () => {
   });
 });
 
+describe('highlight markers', () => {
+  it('stand beside the route, on a leader line', () => {
+    const [marker] = prepareStory('loop').layout.highlightMarkers;
+    expect(getLeader(marker)?.length).toBeGreaterThan(marker.size);
+  });
+});
+
+describe('labels', () => {
+  it('keep clear of a pin', () => {
+    const { story, layout } = prepareStory('loop', buildViewport(), [buildMedia(900)]);
+    const [pin] = layout.pins;
+    const map = buildEmptyMap(RECORDINGS.loop.route);
+    map.routeView.labels = [
+      { ...pin.anchor, text: 'Steg', kind: 'locality' },
+      { x: 0, y: 0, text: 'Malbun', kind: 'locality' },
+    ];
+
+    const { labels, bounds, scale } = layoutLabelLayers(story, map, layout).at(-1)!;
+
+    const pinCenter = {
+      x: (pin.anchor.x - bounds.minX) * scale,
+      y: (pin.anchor.y - bounds.minY) * scale,
+    };
+    const isUnderPin = ({ x, y, width, height }: Rect): boolean =>
+      isInside(pinCenter, {
+        x: x - pin.size / 2,
+        y: y - pin.size / 2,
+        width: width + pin.size,
+        height: height + pin.size,
+      });
+    expect(labels.map(({ text }) => text)).toContain('Malbun');
+    expect(labels.filter(isUnderPin)).toEqual([]);
+  });
+});
+
 describe('pins', () => {
+  it('fade out under the counters', () => {
+    const { layout } = prepareStory('loop');
+    const { stage } = layout.viewport;
+    const marker = { anchor: { x: 0, y: 0 }, offset: { x: 0, y: 0 }, size: 40 };
+    const getOpacity = (y: number): number =>
+      computeEdgeOpacity({ x: 0, y, scale: 1 }, marker, stage);
+    expect([getOpacity(stage.y + 100), getOpacity(stage.y + stage.height + 21)]).toEqual([1, 0]);
+  });
+
   it('lie on the route when there is room', () => {
     const { layout } = prepareStory('loop', buildViewport(), buildMediaList(3));
     expect(layout.pins.map(({ offset }) => Math.hypot(offset.x, offset.y))).toEqual([0, 0, 0]);

@@ -51,6 +51,7 @@ export interface StoryLayout {
   highlightMarkers: (Marker & { kind: StoryHighlight['kind'] })[];
 }
 
+/** The result keeps a usable size even when large text has left `rect` none. */
 function insetRect(rect: Rect, horizontal: number, top: number, bottom: number): Rect {
   return {
     x: rect.x + horizontal,
@@ -92,7 +93,7 @@ function planCameraPath(story: Story, map: StoryMap | null, viewport: Viewport):
   }
   const zoom = map?.hasStreetDetail ? FOLLOW_ZOOM : FOLLOW_ZOOM_WITHOUT_STREETS;
   return {
-    opening: map ? fitCamera(map.wideView.focus, viewport.stage) : overview,
+    opening: map ? fitCamera(map.wideView.focus, insetRect(viewport.stage, 0, 0, 0)) : overview,
     samples: planFollowCamera(story, focus, routeArea, zoom),
     closing,
     durationS,

@@ -1,7 +1,7 @@
 import type { Point } from '@core/geo/types';
 
 import { type Camera, projectToScreen } from './camera';
-import { clamp } from './interpolation';
+import { clamp, smoothstep } from './interpolation';
 import type { Rect } from './types';
 
 /** Something of constant size on screen that follows a point of the map. */
@@ -42,6 +42,14 @@ export function getMarkerCenter(camera: Camera, { anchor, offset }: Marker): Poi
   'worklet';
   const { x, y } = projectToScreen(camera, anchor);
   return { x: x + offset.x, y: y + offset.y };
+}
+
+/** A marker fades out as it moves up or down out of `area`, under the header or the counters. */
+export function computeEdgeOpacity(camera: Camera, marker: Marker, area: Rect): number {
+  'worklet';
+  const { y } = getMarkerCenter(camera, marker);
+  const distance = Math.min(y - area.y, area.y + area.height - y);
+  return smoothstep(distance, -marker.size / 2, marker.size / 2);
 }
 
 /** Returns null for a marker that covers its anchor. */

@@ -1,7 +1,7 @@
 import { MAX_SEGMENT_COUNT, ROUTE_DURATION_S, SEGMENT_DURATION_S } from './timeline';
 import type { MediaSegment, TimedMedia } from './types';
 
-export const MAX_COLLAGE_SIZE = 4;
+const MAX_COLLAGE_SIZE = 4;
 
 /**
  * Splits time-ordered `media` into at most MAX_SEGMENT_COUNT groups of indices by closing the

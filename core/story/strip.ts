@@ -12,8 +12,6 @@ export interface StripGeometry {
   altitudeLine: string;
   altitudeArea: string;
   heartRateLine: string;
-  /** The x coordinate of each segment's mark. */
-  markOffsets: number[];
 }
 
 interface Band {
@@ -57,6 +55,5 @@ export function buildStripGeometry(story: Story, { width, height }: Size): Strip
     altitudeLine,
     altitudeArea: altitudeLine && `${altitudeLine}V${height}H0Z`,
     heartRateLine,
-    markOffsets: story.segments.map(({ progress }) => progress * width),
   };
 }

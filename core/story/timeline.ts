@@ -4,13 +4,13 @@ import type { Story } from './types';
 export const ROUTE_DURATION_S = 30;
 export const SEGMENT_DURATION_S = 3;
 export const MAX_SEGMENT_COUNT = 20;
-export const INTRO_DURATION_S = 2.4;
+const INTRO_DURATION_S = 2.4;
 export const OUTRO_DURATION_S = 2;
 
 /** The opening title has negative positions, so that the story itself spans 0..`durationS`. */
 export const START_POSITION_S = -INTRO_DURATION_S;
 
-export const PLAYBACK_SPEEDS = [1, 2, 4] as const;
+const PLAYBACK_SPEEDS = [1, 2, 4] as const;
 export type PlaybackSpeed = (typeof PLAYBACK_SPEEDS)[number];
 
 /** A scrub within this much progress of a photo mark shows the photo. */
@@ -45,7 +45,7 @@ export function advancePosition(
 }
 
 /** Returns the position at which the route reaches `progress`, before any segment there. */
-export function getRoutePositionS(story: Story, progress: number): number {
+function getRoutePositionS(story: Story, progress: number): number {
   'worklet';
   const segmentCount = story.segments.filter((segment) => segment.progress < progress).length;
   return progress * ROUTE_DURATION_S + segmentCount * SEGMENT_DURATION_S;

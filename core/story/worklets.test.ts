@@ -13,7 +13,7 @@ import { computeFrame } from './frame';
 import { computeLabelOpacity } from './labelLayers';
 import { layoutStory } from './layout';
 import { computeLayerTransform, computeRouteLayerOpacity } from './mapLayers';
-import { getMarkerCenter } from './markers';
+import { computeEdgeOpacity, getMarkerCenter } from './markers';
 import { computeMapDimming, computeMediaAnimation, computePinOpacity } from './mediaAnimation';
 import { buildRoutePaths } from './routePaths';
 import { advancePosition, getScrubPositionS } from './timeline';
@@ -75,6 +75,7 @@ describe('on the UI thread', () => {
     defineCase(computeLabelOpacity, { shot: 'follow', scale: 0.2 }, frame, camera, false),
     defineCase(buildRoutePaths, story.keyframes, 0, 0.5, camera, viewport),
     defineCase(getMarkerCenter, camera, pins[0]),
+    defineCase(computeEdgeOpacity, camera, pins[0], viewport.stage),
     defineCase(computeMediaAnimation, frame, target),
     defineCase(computeMapDimming, story, frame),
     defineCase(computePinOpacity, frame, 0),

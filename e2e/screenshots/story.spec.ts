@@ -92,6 +92,22 @@ test('offline', async ({ page }) => {
   await captureAt(page, 0.56, 'story-offline');
 });
 
+test('loading', async ({ page }) => {
+  await openApp(page);
+  await expect(page.getByRole('button', { name: /^Latest/ })).toBeVisible();
+  await page.route(/\.pmtiles/, () => {});
+  await openLatestStory(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await captureScreenshot(page, 'story-loading');
+});
+
+test('a map that fails to load', async ({ page }) => {
+  await page.route(/\.pmtiles/, (route) => route.abort());
+  await openPausedStory(page, 'default');
+  await expect(page.getByText('The map couldn’t be loaded.')).toBeAttached();
+  await captureAt(page, 0.56, 'story-map-failed');
+});
+
 test('Reduce Motion', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await openPausedStory(page, 'default');

@@ -22,7 +22,7 @@ import {
 } from '@core/story/timeline';
 import type { Story } from '@core/story/types';
 
-export const READOUT_INTERVAL_MS = 100;
+const READOUT_INTERVAL_MS = 100;
 /** After a longer stall, such as the first drawing of the map, playback resumes where it was. */
 const MAX_FRAME_DURATION_MS = 250;
 

@@ -1,7 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-
 import { listNearbyRoutes } from '@/features/activities/listNearbyRoutes';
 import { loadActivityDetails } from '@/features/activities/loadActivityDetails';
 import { mapKeys } from '@/features/maps/queries';
@@ -24,12 +23,14 @@ export type StoryInputState = { retry: () => void } & (
   { status: 'pending' } | { status: 'error'; error: Error } | ({ status: 'success' } & LoadedStory)
 );
 
+/** The map is the slowest part to load, so it is kept for a second viewing. */
+const MAP_CACHE_DURATION_MS = 5 * 60_000;
 const NO_MEDIA: LocalStoryInput['media'] = [];
 const NO_ROUTES: LatLon[][] = [];
 
 /**
  * Loads the parts of a story as separate queries, so that a change of photos or street maps reloads
- * only that part and never repeats the route consent dialog. All are dropped when the player closes.
+ * only that part and never repeats the route consent dialog.
  */
 export function useStoryInput(activityId: string): StoryInputState {
   const services = useServices();
@@ -58,7 +59,7 @@ export function useStoryInput(activityId: string): StoryInputState {
           };
         }
       : skipToken,
-    gcTime: 0,
+    gcTime: MAP_CACHE_DURATION_MS,
   });
 
   const media = mediaQuery.data ?? NO_MEDIA;

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { ActivityNotFoundError } from '@/features/activities/errors';
 import { useStoryInput } from '@/features/story/useStoryInput';
 import type { RootScreenProps } from '@/navigation/routes';
+import { HealthQuotaError } from '@/platform/health/HealthSource';
 import { colors } from '@core/theme/colors';
 
 import { StoryPlayer } from './StoryPlayer';
@@ -34,7 +35,13 @@ export function StoryScreen({ navigation, route }: RootScreenProps<'Story'>): Re
       );
     }
     if (!(state.error instanceof ActivityNotFoundError)) {
-      return <ErrorState message={t('errors.load')} onRetry={state.retry} />;
+      const isQuotaExceeded = state.error instanceof HealthQuotaError;
+      return (
+        <ErrorState
+          message={t(isQuotaExceeded ? 'errors.quota' : 'errors.load')}
+          onRetry={state.retry}
+        />
+      );
     }
     return (
       <EmptyState

@@ -10,7 +10,7 @@ import { getDashboardHeights, getEndCardHeights, type PlayerMetrics } from './us
 
 /** The row of the scale bar and the attribution, at the bottom of the map. */
 export const LEGEND_HEIGHT = 24;
-export const CHIP_ROW_HEIGHT = sizes.touchTarget;
+const CHIP_ROW_HEIGHT = sizes.touchTarget;
 
 /** `noticeHeight` is that of the banner below the weather chip, or 0. */
 export function useStoryLayout(

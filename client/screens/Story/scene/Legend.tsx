@@ -19,9 +19,9 @@ import { LEGEND_HEIGHT } from '../useStoryLayout';
 
 const MAX_SCALE_BAR_WIDTH = 56;
 
-/** OpenStreetMap must be credited on the map itself. The Credits screen lists every source. */
-function getMainCredit({ attribution }: StoryMap): string {
-  return attribution.split(' · ').find((credit) => credit.includes('OpenStreetMap')) ?? attribution;
+/** A street map is credited to its own source, the first. The Credits screen lists every source. */
+function getCredit({ attribution, hasStreetDetail }: StoryMap): string {
+  return hasStreetDetail ? attribution.split(' · ')[0] : attribution;
 }
 
 interface LegendProps {
@@ -36,7 +36,7 @@ function ScaleBar({ playhead, layout }: Pick<LegendProps, 'playhead' | 'layout'>
   const { scale } = computeCamera(layout.cameraPath, useReadoutFrame(playhead).positionS);
   const { width, text } = computeScaleBar(scale, units, MAX_SCALE_BAR_WIDTH);
   return (
-    <View aria-hidden style={styles.scale}>
+    <View aria-hidden style={[styles.scale, styles.backing]}>
       <View style={[styles.bar, { width }]} />
       <PlayerText
         variant="footnote"
@@ -65,15 +65,22 @@ export function Legend({ playhead, layout, map, gutter }: LegendProps): ReactEle
     };
   });
   return (
-    <Animated.View style={[styles.legend, { top, left: gutter, right: gutter }, animatedStyle]}>
+    <Animated.View
+      style={[
+        styles.legend,
+        { top, left: gutter - spacing.xs, right: gutter - spacing.xs },
+        animatedStyle,
+      ]}
+    >
       <ScaleBar playhead={playhead} layout={layout} />
       <PlayerText
         variant="footnote"
         color={colors.textMuted}
         maxFontSizeMultiplier={1}
-        style={[styles.text, styles.attribution]}
+        numberOfLines={2}
+        style={[styles.text, styles.backing, styles.attribution]}
       >
-        {getMainCredit(map)}
+        {getCredit(map)}
       </PlayerText>
     </Animated.View>
   );
@@ -91,6 +98,12 @@ const styles = StyleSheet.create({
   },
   scale: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   bar: { height: 5, borderWidth: 1, borderTopWidth: 0, borderColor: colors.textMuted },
-  text: { fontSize: 10 },
-  attribution: { flexShrink: 1 },
+  text: { fontSize: 10, lineHeight: 12 },
+  backing: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: spacing.xs,
+    backgroundColor: colors.scrim,
+  },
+  attribution: { flexShrink: 1, textAlign: 'right' },
 });

@@ -8,6 +8,7 @@ import { useFormatter } from '@/features/settings/useFormatter';
 import { useFrameField } from '@/features/story/useFrameState';
 import type { Playhead } from '@/features/story/usePlayback';
 import type { StoryLayout } from '@core/story/layout';
+import { computeEdgeOpacity } from '@core/story/markers';
 import { computePinOpacity } from '@core/story/mediaAnimation';
 import { describeMoment } from '@core/story/readouts';
 import { colors } from '@core/theme/colors';
@@ -17,7 +18,7 @@ import { MarkerView } from './MarkerView';
 import type { CameraValue } from './useCamera';
 import { StoryImage } from '../media/StoryImage';
 
-const BORDER_WIDTH = 1.5;
+const BORDER_WIDTH = 2;
 const CORNER_RATIO = 0.2;
 
 interface PinsProps {
@@ -40,8 +41,11 @@ const Pin = memo(function Pin(props: PinProps): ReactElement {
   const marker = layout.pins[segmentIndex];
   const { mediaIndices } = story.segments[segmentIndex];
   const [mediaIndex] = mediaIndices;
+  const { stage, summaryStage } = layout.viewport;
+  const area = { ...summaryStage, height: stage.y + stage.height - summaryStage.y };
   const fadeStyle = useAnimatedStyle(() => ({
-    opacity: computePinOpacity(frame.get(), segmentIndex),
+    opacity:
+      computePinOpacity(frame.get(), segmentIndex) * computeEdgeOpacity(camera.get(), marker, area),
   }));
   const targetSize = Math.max(marker.size, sizes.touchTarget);
   const frameStyle = [

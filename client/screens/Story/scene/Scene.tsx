@@ -57,7 +57,11 @@ export const Scene = memo(function Scene(props: SceneProps): ReactElement {
       <RouteMarkers playhead={playhead} camera={camera} layout={layout} />
       <Pins playhead={playhead} camera={camera} layout={layout} onOpenMedia={onOpenMedia} />
       {story.origin !== null && (
-        <Scrims headerHeight={layout.viewport.summaryStage.y} dashboardHeight={dashboardHeight} />
+        <Scrims
+          headingHeight={metrics.headingHeight}
+          stageTop={layout.viewport.summaryStage.y}
+          dashboardHeight={dashboardHeight}
+        />
       )}
       <Animated.View style={[styles.dimming, dimmingStyle]} />
       {map && <Legend playhead={playhead} layout={layout} map={map} gutter={metrics.gutter} />}

@@ -12,34 +12,31 @@ const FADE_IN = [
   applyOpacity(colors.background, 0.86),
   colors.background,
 ] as const;
-const FADE_HEIGHT = 120;
+const BOTTOM_FADE_HEIGHT = 120;
 /** The part of the bottom fade that lies behind the counters. */
 export const BOTTOM_SCRIM_OVERLAP = 56;
-/** The faint end of the top fade lies over the map's free area. */
-const TOP_SCRIM_OVERHANG = 20;
+/** The top fade begins this far above the end of the heading and ends as far into the stage. */
+const TOP_FADE_MARGIN = 20;
 
 interface ScrimsProps {
-  headerHeight: number;
+  headingHeight: number;
+  stageTop: number;
   dashboardHeight: number;
 }
 
 /** Darkens the map behind the header and the counters. */
-export function Scrims({ headerHeight, dashboardHeight }: ScrimsProps): ReactElement {
+export function Scrims({ headingHeight, stageTop, dashboardHeight }: ScrimsProps): ReactElement {
+  const topFadeHeight = stageTop - headingHeight + 2 * TOP_FADE_MARGIN;
   return (
     <View style={styles.container}>
-      <View
-        style={[
-          styles.shade,
-          { height: Math.max(0, headerHeight + TOP_SCRIM_OVERHANG - FADE_HEIGHT) },
-        ]}
-      />
+      <View style={[styles.shade, { height: headingHeight - TOP_FADE_MARGIN }]} />
       <LinearGradient
         colors={FADE_IN}
         start={{ x: 0, y: 1 }}
         end={{ x: 0, y: 0 }}
-        style={styles.fade}
+        style={{ height: topFadeHeight }}
       />
-      <LinearGradient colors={FADE_IN} style={[styles.fade, styles.bottomFade]} />
+      <LinearGradient colors={FADE_IN} style={styles.bottomFade} />
       <View style={[styles.shade, { height: dashboardHeight - BOTTOM_SCRIM_OVERLAP }]} />
     </View>
   );
@@ -48,6 +45,5 @@ export function Scrims({ headerHeight, dashboardHeight }: ScrimsProps): ReactEle
 const styles = StyleSheet.create({
   container: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   shade: { backgroundColor: colors.background },
-  fade: { height: FADE_HEIGHT },
-  bottomFade: { marginTop: 'auto' },
+  bottomFade: { height: BOTTOM_FADE_HEIGHT, marginTop: 'auto' },
 });
