@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 /** Actions by the lowercase `KeyboardEvent.key`. */
 export type Shortcuts = Partial<Record<string, () => void>>;
@@ -15,7 +15,8 @@ export function useShortcuts(shortcuts: Shortcuts): void {
     action();
   });
 
-  useEffect(() => {
+  // A passive effect would miss a key that is pressed just after the first paint.
+  useLayoutEffect(() => {
     window.addEventListener('keydown', handleKeyDown);
     return () => window.removeEventListener('keydown', handleKeyDown);
   }, []);
