@@ -54,7 +54,8 @@ def project_coordinates(coordinates: NDArray[np.float64]) -> NDArray[np.float64]
     """Converts rows of (longitude, latitude) in degrees to EPSG:3857 metres."""
     latitudes = np.radians(np.clip(coordinates[:, 1], -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG))
     longitudes = np.radians(np.clip(coordinates[:, 0], -180, 180))
-    return EARTH_RADIUS_M * np.column_stack([longitudes, np.arcsinh(np.tan(latitudes))])
+    radians = np.column_stack([longitudes, np.arcsinh(np.tan(latitudes))])
+    return np.asarray(EARTH_RADIUS_M * radians, dtype=np.float64)
 
 
 def get_tile_size_m(zoom: int) -> float:
