@@ -1,7 +1,7 @@
 import type { Bounds, Point } from '@core/geo/types';
 
 import { clamp, lerp, smoothstep } from './interpolation';
-import { OUTRO_DURATION_S, START_POSITION_S } from './timeline';
+import { START_POSITION_S } from './timeline';
 import type { Rect } from './types';
 
 /** Maps meters to the screen: `screen = meters * scale + (x, y)`. */
@@ -17,6 +17,8 @@ export interface CameraPath {
   /** The whole route, above the end card. */
   closing: Camera;
   durationS: number;
+  /** 0 cuts to `closing` with no movement. */
+  pullBackDurationS: number;
 }
 
 /** The title holds over the opening view until this position. */
@@ -51,6 +53,17 @@ export function getVisibleBounds(camera: Camera, rect: Rect): Bounds {
     minY: (rect.y - camera.y) / camera.scale,
     maxX: (rect.x + rect.width - camera.x) / camera.scale,
     maxY: (rect.y + rect.height - camera.y) / camera.scale,
+  };
+}
+
+/** Returns the bounding box of everything that `cameras` show inside `rect`. */
+export function mergeVisibleBounds(cameras: readonly Camera[], rect: Rect): Bounds {
+  const views = cameras.map((camera) => getVisibleBounds(camera, rect));
+  return {
+    minX: Math.min(...views.map(({ minX }) => minX)),
+    minY: Math.min(...views.map(({ minY }) => minY)),
+    maxX: Math.max(...views.map(({ maxX }) => maxX)),
+    maxY: Math.max(...views.map(({ maxY }) => maxY)),
   };
 }
 
@@ -91,7 +104,7 @@ export function computeCamera(path: CameraPath, positionS: number): Camera {
   const { samples, closing, durationS } = path;
   if (positionS < 0) return computeOpeningCamera(path, positionS);
   if (positionS >= durationS) {
-    const fraction = smoothstep(positionS, durationS, durationS + OUTRO_DURATION_S);
+    const fraction = smoothstep(positionS, durationS, durationS + path.pullBackDurationS);
     return zoomCamera(samples[samples.length - 1], closing, fraction);
   }
   const position = (positionS / durationS) * (samples.length - 1);

@@ -3,7 +3,7 @@ import { type PlacedLabel, placeMapLabels } from '@core/map/placeLabels';
 import { createBounds } from '@core/map/rectangles';
 import type { MapView, StoryMap } from '@core/map/types';
 
-import { type Camera, getVisibleBounds } from './camera';
+import { type Camera, getVisibleBounds, mergeVisibleBounds } from './camera';
 import type { Frame } from './frame';
 import { smoothstep } from './interpolation';
 import type { StoryLayout } from './layout';
@@ -30,7 +30,7 @@ function getMedianScale(cameras: readonly Camera[]): number {
 
 /** Places the map's labels clear of the route and its markers, once for each shot of the camera. */
 export function layoutLabelLayers(story: Story, map: StoryMap, layout: StoryLayout): LabelLayer[] {
-  const { cameraPath, viewport, routeLayer, pins, highlightMarkers } = layout;
+  const { cameraPath, viewport, pins, highlightMarkers } = layout;
   const { opening, samples, closing } = cameraPath;
 
   function createLayer(
@@ -61,7 +61,14 @@ export function layoutLabelLayers(story: Story, map: StoryMap, layout: StoryLayo
     ...pins,
     ...highlightMarkers,
   ]);
-  if (viewport.isMotionReduced) return [closingLayer];
+  const followLayer = createLayer(
+    'follow',
+    map.routeView,
+    getMedianScale(samples),
+    mergeVisibleBounds(samples, viewport.stage),
+    pins,
+  );
+  if (viewport.isMotionReduced) return [followLayer, closingLayer];
   return [
     createLayer(
       'opening',
@@ -70,7 +77,7 @@ export function layoutLabelLayers(story: Story, map: StoryMap, layout: StoryLayo
       getVisibleBounds(opening, viewport.stage),
       [],
     ),
-    createLayer('follow', map.routeView, getMedianScale(samples), routeLayer.bounds, pins),
+    followLayer,
     closingLayer,
   ];
 }
@@ -83,7 +90,7 @@ export function computeLabelOpacity(
   isMotionReduced: boolean,
 ): number {
   'worklet';
-  if (isMotionReduced) return 1;
+  if (isMotionReduced) return (shot === 'closing') === (frame.phase === 'outro') ? 1 : 0;
   const zoomOpacity = 1 - smoothstep(Math.abs(Math.log2(camera.scale / scale)), 0.45, 0.9);
   if (shot === 'opening') return zoomOpacity * frame.titleOpacity;
   const endingOpacity = smoothstep(frame.summaryOpacity, 0, 0.3);

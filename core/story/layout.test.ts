@@ -135,18 +135,23 @@ describe('the camera', () => {
     ).toBeGreaterThan(0);
   });
 
-  it('stays on the whole route with Reduce Motion', () => {
-    const { layout, getCamera } = prepareStory(
-      'loop',
-      buildViewport(390, 844, { isMotionReduced: true }),
-    );
-    const { closing } = layout.cameraPath;
-    expect([START_POSITION_S, -1, 12, 34].map(getCamera)).toEqual([
-      closing,
-      closing,
-      closing,
-      closing,
-    ]);
+  describe('with Reduce Motion', () => {
+    const viewport = buildViewport(390, 844, { isMotionReduced: true });
+    const { story, layout, getCamera } = prepareStory('loop', viewport);
+
+    it('stands still on the whole route', () => {
+      const camera = getCamera(START_POSITION_S);
+      expect([-1, 12, 32.9].map(getCamera)).toEqual([camera, camera, camera]);
+      expect(
+        story.keyframes.filter(
+          (point) => !isInside(projectToScreen(camera, point), viewport.stage),
+        ),
+      ).toEqual([]);
+    });
+
+    it('cuts to the closing view', () => {
+      expect(getCamera(story.durationS)).toEqual(layout.cameraPath.closing);
+    });
   });
 });
 

@@ -11,6 +11,7 @@ import { sampleRoute } from './frame';
 import { clamp } from './interpolation';
 import { type LayerLayout, layoutLayer } from './mapLayers';
 import { type Marker, placeMarkers } from './markers';
+import { OUTRO_DURATION_S } from './timeline';
 import type { Rect, Story, StoryHighlight } from './types';
 
 const FOLLOW_ZOOM = 2;
@@ -83,20 +84,21 @@ function planCameraPath(story: Story, map: StoryMap | null, viewport: Viewport):
   const { durationS } = story;
   const focus = computeFocus(story);
   const closing = fitCamera(focus, getRouteArea(viewport.summaryStage));
-  if (viewport.isMotionReduced) {
-    return { opening: closing, samples: [closing, closing], closing, durationS };
-  }
   const routeArea = getRouteArea(viewport.stage);
   const overview = fitCamera(focus, routeArea);
-  if (story.origin === null) {
-    return { opening: overview, samples: [overview, overview], closing, durationS };
+  const ending = {
+    closing,
+    durationS,
+    pullBackDurationS: viewport.isMotionReduced ? 0 : OUTRO_DURATION_S,
+  };
+  if (viewport.isMotionReduced || story.origin === null) {
+    return { opening: overview, samples: [overview, overview], ...ending };
   }
   const zoom = map?.hasStreetDetail ? FOLLOW_ZOOM : FOLLOW_ZOOM_WITHOUT_STREETS;
   return {
     opening: map ? fitCamera(map.wideView.focus, insetRect(viewport.stage, 0, 0, 0)) : overview,
     samples: planFollowCamera(story, focus, routeArea, zoom),
-    closing,
-    durationS,
+    ...ending,
   };
 }
 

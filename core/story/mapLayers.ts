@@ -1,6 +1,6 @@
 import type { Bounds, Size } from '@core/geo/types';
 
-import { type Camera, getVisibleBounds, projectToScreen } from './camera';
+import { type Camera, mergeVisibleBounds, projectToScreen } from './camera';
 import { smoothstep } from './interpolation';
 
 /**
@@ -29,15 +29,12 @@ export function layoutLayer(
   preferredScale: number,
   screen: Size & { pixelRatio: number },
 ): LayerLayout {
-  const views = cameras.map((camera) =>
-    getVisibleBounds(camera, { x: 0, y: 0, width: screen.width, height: screen.height }),
-  );
-  const bounds = {
-    minX: Math.min(...views.map(({ minX }) => minX)),
-    minY: Math.min(...views.map(({ minY }) => minY)),
-    maxX: Math.max(...views.map(({ maxX }) => maxX)),
-    maxY: Math.max(...views.map(({ maxY }) => maxY)),
-  };
+  const bounds = mergeVisibleBounds(cameras, {
+    x: 0,
+    y: 0,
+    width: screen.width,
+    height: screen.height,
+  });
   const widthM = bounds.maxX - bounds.minX;
   const heightM = bounds.maxY - bounds.minY;
   const maxSide = Math.floor(MAX_BITMAP_SIDE_PX / screen.pixelRatio) - 1;

@@ -5,6 +5,7 @@ import { useSettings } from '@/features/settings/queries';
 import { usePlayback } from '@/features/story/usePlayback';
 import type { LoadedStory } from '@/features/story/useStoryInput';
 import { buildStory } from '@core/story/buildStory';
+import { sizes } from '@core/theme/metrics';
 
 import { Controls } from './dashboard/Controls';
 import { Dashboard } from './dashboard/Dashboard';
@@ -46,7 +47,10 @@ export function StoryPlayer({ loadedStory, metrics, onRetry }: StoryPlayerProps)
   const [noticeHeight, setNoticeHeight] = useState(0);
   const [openMediaIndex, setOpenMediaIndex] = useState<number | null>(null);
   const [isPosterOpen, setIsPosterOpen] = useState(false);
-  const layout = useStoryLayout(story, input.map, metrics, noticeHeight);
+  // The chip's row is reserved, because the weather can arrive after playback has begun.
+  const canHaveWeather = story.origin !== null || input.activity.recordedWeather !== null;
+  const extrasHeight = (canHaveWeather ? sizes.touchTarget : 0) + noticeHeight;
+  const layout = useStoryLayout(story, input.map, metrics, extrasHeight);
   const playback = usePlayback(story);
   const { playhead, pause } = playback;
   const camera = useCamera(playhead, layout);

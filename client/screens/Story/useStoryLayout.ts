@@ -4,20 +4,19 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { StoryMap } from '@core/map/types';
 import { layoutStory, type StoryLayout } from '@core/story/layout';
 import type { Rect, Story } from '@core/story/types';
-import { sizes, spacing } from '@core/theme/metrics';
+import { spacing } from '@core/theme/metrics';
 
 import { getDashboardHeights, getEndCardHeights, type PlayerMetrics } from './usePlayerMetrics';
 
 /** The row of the scale bar and the attribution, at the bottom of the map. */
 export const LEGEND_HEIGHT = 24;
-const CHIP_ROW_HEIGHT = sizes.touchTarget;
 
-/** `noticeHeight` is that of the banner below the weather chip, or 0. */
+/** `extrasHeight` is that of the weather chip and the banner below the heading. */
 export function useStoryLayout(
   story: Story,
   map: StoryMap | null,
   metrics: PlayerMetrics,
-  noticeHeight: number,
+  extrasHeight: number,
 ): StoryLayout {
   const isMotionReduced = useReducedMotion();
   return useMemo(() => {
@@ -28,7 +27,7 @@ export function useStoryLayout(
       width,
       height: bottom - top,
     });
-    const top = headingHeight + CHIP_ROW_HEIGHT + noticeHeight;
+    const top = headingHeight + extrasHeight;
     // On a short screen, pictures and the closing view take the space of the chip and the banner.
     const expandedTop = isShort ? headingHeight + spacing.xs : top + spacing.xs;
     const bottom = height - getDashboardHeights(story, metrics).total;
@@ -43,5 +42,5 @@ export function useStoryLayout(
       mediaStage: createRect(expandedTop, bottom),
       summaryStage: createRect(expandedTop, bottom - endCardHeight - legendHeight),
     });
-  }, [story, map, metrics, noticeHeight, isMotionReduced]);
+  }, [story, map, metrics, extrasHeight, isMotionReduced]);
 }

@@ -42,7 +42,8 @@ const Pin = memo(function Pin(props: PinProps): ReactElement {
   const { mediaIndices } = story.segments[segmentIndex];
   const [mediaIndex] = mediaIndices;
   const { stage, summaryStage } = layout.viewport;
-  const area = { ...summaryStage, height: stage.y + stage.height - summaryStage.y };
+  const top = Math.min(stage.y, summaryStage.y);
+  const area = { ...stage, y: top, height: stage.y + stage.height - top };
   const fadeStyle = useAnimatedStyle(() => ({
     opacity:
       computePinOpacity(frame.get(), segmentIndex) * computeEdgeOpacity(camera.get(), marker, area),
