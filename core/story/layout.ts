@@ -1,6 +1,5 @@
 import { computeBounds } from '@core/geo/bounds';
 import type { Bounds, Size } from '@core/geo/types';
-import { getLongerSide } from '@core/map/rectangles';
 import type { StoryMap } from '@core/map/types';
 
 import { type Camera, type CameraPath, fitCamera } from './camera';
@@ -104,8 +103,9 @@ function planCameraPath(story: Story, map: StoryMap | null, viewport: Viewport):
 
 /** Pins shrink as they grow in number, so that they never bury the route under `camera`. */
 function computePinSize(story: Story, camera: Camera): number {
-  const routeSize = getLongerSide(computeFocus(story)) * camera.scale;
-  const size = routeSize * Math.min(0.17, 0.42 / Math.sqrt(story.segments.length));
+  const { minX, minY, maxX, maxY } = computeFocus(story);
+  const routeSize = ((maxX - minX + maxY - minY) / 2) * camera.scale;
+  const size = routeSize * Math.min(0.19, 0.45 / Math.sqrt(story.segments.length));
   return Math.round(clamp(size, MIN_PIN_SIZE, MAX_PIN_SIZE));
 }
 
