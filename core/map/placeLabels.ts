@@ -47,8 +47,13 @@ const NAME_DISPLACEMENTS: Coordinate[] = [
 ];
 /** Two rows away from its point, a taller label would seem to name another town. */
 const MAX_FAR_ROW_HEIGHT_M = 400;
-/** Above and to the right of the crossing of two lines. */
-const COORDINATE_DISPLACEMENTS: Coordinate[] = [[0.5, -0.5]];
+/** The four corners at the crossing of two lines. */
+const COORDINATE_DISPLACEMENTS: Coordinate[] = [
+  [0.5, -0.5],
+  [-0.5, -0.5],
+  [0.5, 0.5],
+  [-0.5, 0.5],
+];
 
 /** `x` and `y` are the center in meters; `width` and `height` are screen points. */
 export interface PlacedLabel extends Point, Size {
