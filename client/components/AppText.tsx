@@ -8,6 +8,10 @@ import { typography, type TypographyVariant } from '@core/theme/typography';
 const MAX_SCALED_FONT_SIZE = 48;
 const MAX_FONT_SCALE = 2;
 
+function getMaxFontScale(variant: TypographyVariant): number {
+  return Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
+}
+
 export interface AppTextProps extends TextProps {
   variant?: TypographyVariant;
   color?: string;
@@ -18,15 +22,15 @@ export function AppText({
   variant = 'body',
   color = colors.text,
   isCentered = false,
+  maxFontSizeMultiplier = getMaxFontScale(variant),
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const variantStyle = typography[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
-      style={[variantStyle, { color }, isCentered && { textAlign: 'center' }, style]}
+      style={[typography[variant], { color }, isCentered && { textAlign: 'center' }, style]}
     />
   );
 }

@@ -23,6 +23,8 @@ interface ButtonProps extends Omit<PressableScaleProps, 'children'> {
   size?: 'regular' | 'compact';
   icon?: IconName;
   isLoading?: boolean;
+  /** Limits the label's growth where the button's height is fixed. */
+  maxFontScale?: number;
 }
 
 export function Button({
@@ -31,6 +33,7 @@ export function Button({
   size = 'regular',
   icon,
   isLoading = false,
+  maxFontScale,
   disabled,
   style,
   ...pressableProps
@@ -46,7 +49,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator size="small" color={foreground} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={16} color={foreground} />}
-      <AppText variant="bodyStrong" color={foreground} isCentered style={styles.label}>
+      <AppText
+        variant="bodyStrong"
+        color={foreground}
+        isCentered
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </PressableScale>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { playHaptic } from '@/components/haptics';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -14,9 +15,8 @@ import type { RootStackParamList } from '@/navigation/routes';
 import { colors } from '@core/theme/colors';
 import { radii, sizes, spacing } from '@core/theme/metrics';
 
-import { PlayerButton } from '../PlayerButton';
 import { PlayerText } from '../PlayerText';
-import type { PlayerMetrics } from '../usePlayerMetrics';
+import { MAX_FONT_SCALE, type PlayerMetrics } from '../usePlayerMetrics';
 
 function PlayButton({ playback, size }: { playback: Playback; size: number }): ReactElement {
   const { t } = useTranslation('story');
@@ -98,10 +98,12 @@ export function Controls({ playback, activityId, metrics }: ControlsProps): Reac
       {isCrowded ? (
         <IconButton {...photosProps} />
       ) : (
-        <PlayerButton {...photosProps} variant="secondary" />
+        <Button size="compact" maxFontScale={MAX_FONT_SCALE} {...photosProps} variant="secondary" />
       )}
       {isOnline ? (
-        <PlayerButton
+        <Button
+          size="compact"
+          maxFontScale={MAX_FONT_SCALE}
           icon="share"
           label={t('controls.share')}
           variant="primary"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { PressableScale } from '@/components/PressableScale';
@@ -11,9 +12,13 @@ import type { Playhead } from '@/features/story/usePlayback';
 import { colors } from '@core/theme/colors';
 import { radii, spacing } from '@core/theme/metrics';
 
-import { PlayerButton } from '../PlayerButton';
 import { PlayerText } from '../PlayerText';
-import { getDashboardHeights, getEndCardHeights, type PlayerMetrics } from '../usePlayerMetrics';
+import {
+  MAX_FONT_SCALE,
+  getDashboardHeights,
+  getEndCardHeights,
+  type PlayerMetrics,
+} from '../usePlayerMetrics';
 import { Gallery } from './Gallery';
 import { Highlights } from './Highlights';
 
@@ -67,7 +72,9 @@ export function EndCard({
           </View>
         </Panel>
       ) : (
-        <PlayerButton
+        <Button
+          size="compact"
+          maxFontScale={MAX_FONT_SCALE}
           icon="smartphone"
           label={label}
           variant="secondary"
