@@ -3,7 +3,7 @@ import type { FakeHealthOptions } from '../fakes/FakeHealthSource';
 import { createYearLibrary } from '../fixtures/library';
 
 const QUOTA_READ_COUNT = 40;
-const QUOTA_WINDOW_S = 20;
+const QUOTA_WINDOW_S = 100;
 
 const HEALTH_CONNECT: FakeHealthOptions = {
   storeName: 'healthConnect',

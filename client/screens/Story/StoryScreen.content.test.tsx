@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { importSummaries } from '@/features/activities/importSummaries';
 import { buildRoute, MINUTE_MS, START } from '@test/builders';
 import { buildFakeAsset } from '@test/fakeBuilders';
 import { mountedPlayers } from '@test/mockExpoVideo';
@@ -169,5 +170,17 @@ describe('failures', () => {
     fireEvent.press(retryButton);
 
     expect(await screen.findByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('says that a workout left the health store before its story opened', async () => {
+    const services = createStoryServices();
+    await renderApp(services);
+    const card = await screen.findByRole('button', { name: /^Latest/ });
+    services.health.workouts = [];
+    await importSummaries(services);
+
+    fireEvent.press(card);
+
+    expect(await screen.findByRole('heading', { name: 'Workout not found' })).toBeOnTheScreen();
   });
 });
