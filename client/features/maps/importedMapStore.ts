@@ -37,3 +37,9 @@ export async function listImportedMaps(services: Services): Promise<ImportedMap[
     .map(({ id, value }) => ({ id, ...value }))
     .sort((first, second) => second.importedAt - first.importedAt);
 }
+
+/** Returns the ids of the imported maps that have not been found damaged. */
+export async function listUsableMapIds(services: Services): Promise<string[]> {
+  const damagedIds = getDamagedMapIds(services);
+  return (await listImportedMaps(services)).map(({ id }) => id).filter((id) => !damagedIds.has(id));
+}

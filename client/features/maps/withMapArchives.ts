@@ -5,7 +5,7 @@ import { type MapArchive, openMapArchive } from '@core/map/archive';
 import { MapArchiveError } from '@core/map/errors';
 import type { MapArchives } from '@core/map/tilePatches';
 
-import { getDamagedMapIds, getMapUri, listImportedMaps } from './importedMapStore';
+import { getDamagedMapIds, getMapUri, listUsableMapIds } from './importedMapStore';
 
 /**
  * Opens every archive for the duration of `read`. Imported maps precede the bundled regions. An
@@ -16,10 +16,7 @@ export async function withMapArchives<Result>(
   services: Services,
   read: (archives: MapArchives) => Promise<Result>,
 ): Promise<Result> {
-  const damagedIds = getDamagedMapIds(services);
-  const importedIds = (await listImportedMaps(services))
-    .map(({ id }) => id)
-    .filter((id) => !damagedIds.has(id));
+  const importedIds = await listUsableMapIds(services);
   const openFiles: RandomAccessFile[] = [];
 
   const openArchive = (id: string, file: RandomAccessFile): Promise<MapArchive> => {
@@ -42,7 +39,7 @@ export async function withMapArchives<Result>(
     return await read({ streetMaps, world: await openBundled(WORLD_ARCHIVE) });
   } catch (error) {
     if (!(error instanceof MapArchiveError && importedIds.includes(error.archiveId))) throw error;
-    damagedIds.add(error.archiveId);
+    getDamagedMapIds(services).add(error.archiveId);
     return await withMapArchives(services, read);
   } finally {
     openFiles.forEach((file) => file.close());

@@ -1,9 +1,10 @@
-import { loadMapForRoute, loadStoryInput } from '@/features/story/loadStoryInput';
+import { loadStoryMap } from '@/features/maps/loadStoryMap';
 import { computeDistanceM } from '@core/geo/distance';
 import { toStoryInput } from '@core/manifest/toStoryInput';
 import { trimRouteEnds } from '@core/route/trim';
 import { buildRoute } from '@test/builders';
 import { buildWeatherResponse } from '@test/FakeWeatherApi';
+import { loadStoryInput } from '@test/loadStoryInput';
 import {
   buildClip,
   createActiveShare,
@@ -118,7 +119,7 @@ describe('with the start and finish hidden', () => {
 
     const { manifest } = await createAndOpenShare(fixture, HIDDEN);
 
-    expect(manifest.map).toEqual(await loadMapForRoute(fixture.services, trimRouteEnds(route)));
+    expect(manifest.map).toEqual(await loadStoryMap(fixture.services, trimRouteEnds(route)));
   });
 
   it('shares the same manifest and card for two workouts that differ only in their hidden ends', async () => {

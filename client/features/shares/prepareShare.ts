@@ -1,5 +1,5 @@
+import { loadStoryMap } from '@/features/maps/loadStoryMap';
 import { loadSettings } from '@/features/settings/settingsStore';
-import { loadMapForRoute } from '@/features/story/loadStoryInput';
 import { roundCoordinate } from '@/features/weather/fetchTypicalWeather';
 import { loadWeather } from '@/features/weather/loadWeather';
 import type { Services } from '@/platform/Services';
@@ -44,7 +44,7 @@ export async function prepareShare(services: Services, share: Share): Promise<Pr
   const plan = planShare(source, share);
   const [map, weather] = await Promise.all([
     // The map's origin and bounds come from the route, so it is clipped for the visible part only.
-    loadMapForRoute(services, plan.route),
+    plan.route.length > 0 ? loadStoryMap(services, plan.route) : null,
     loadVisibleWeather(services, source, plan.route),
   ]);
   return {

@@ -2,14 +2,23 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { listNearbyRoutes } from '@/features/activities/listNearbyRoutes';
-import { loadActivityDetails } from '@/features/activities/loadActivityDetails';
+import {
+  type ActivityDetails,
+  loadActivityDetails,
+} from '@/features/activities/loadActivityDetails';
 import { mapKeys } from '@/features/maps/queries';
 import { loadStoryMedia } from '@/features/photos/loadStoryMedia';
 import { photoKeys } from '@/features/photos/queries';
 import { useServices } from '@/platform/ServicesContext';
 import type { LatLon } from '@core/geo/types';
+import type { StoryInput, StoryMedia } from '@core/story/input';
 
-import { loadMapForRoute, type LocalStoryInput } from './loadStoryInput';
+import { loadCachedMap } from './loadCachedMap';
+
+/** The input of a story on the phone, which knows more than a share carries. */
+export interface LocalStoryInput extends ActivityDetails, Pick<StoryInput, 'map'> {
+  media: (StoryMedia & { isMissing: boolean })[];
+}
 
 export interface LoadedStory {
   input: LocalStoryInput;
@@ -23,8 +32,6 @@ export type StoryInputState = { retry: () => void } & (
   { status: 'pending' } | { status: 'error'; error: Error } | ({ status: 'success' } & LoadedStory)
 );
 
-/** The map is the slowest part to load, so it is kept for a second viewing. */
-const MAP_CACHE_DURATION_MS = 5 * 60_000;
 const NO_MEDIA: LocalStoryInput['media'] = [];
 const NO_ROUTES: LatLon[][] = [];
 
@@ -51,7 +58,7 @@ export function useStoryInput(activityId: string): StoryInputState {
     queryKey: [...mapKeys.all, ...partKey],
     queryFn: details
       ? async () => {
-          const map = await loadMapForRoute(services, details.route);
+          const map = await loadCachedMap(services, activityId, details.route);
           const needsRoutes = map !== null && !map.hasStreetDetail;
           return {
             map,
@@ -59,7 +66,7 @@ export function useStoryInput(activityId: string): StoryInputState {
           };
         }
       : skipToken,
-    gcTime: MAP_CACHE_DURATION_MS,
+    gcTime: 0,
   });
 
   const media = mediaQuery.data ?? NO_MEDIA;

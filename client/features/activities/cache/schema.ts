@@ -56,10 +56,17 @@ export const SCHEMA_SQL = `
     matchesJson TEXT NOT NULL
   );
 
+  CREATE TABLE storyMaps (
+    activityId TEXT PRIMARY KEY,
+    inputKey TEXT NOT NULL,
+    mapJson TEXT NOT NULL
+  );
+
   CREATE TRIGGER deleteSamples AFTER DELETE ON activities BEGIN
     DELETE FROM routes WHERE activityId = old.id;
     DELETE FROM routeOverviews WHERE activityId = old.id;
     DELETE FROM heartRates WHERE activityId = old.id;
+    DELETE FROM storyMaps WHERE activityId = old.id;
   END;
 
   PRAGMA user_version = ${SCHEMA_VERSION};

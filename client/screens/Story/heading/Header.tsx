@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { useFormatter } from '@/features/settings/useFormatter';
-import type { LocalStoryInput } from '@/features/story/loadStoryInput';
 import { useFrameField } from '@/features/story/useFrameState';
 import type { Playhead } from '@/features/story/usePlayback';
+import type { LocalStoryInput } from '@/features/story/useStoryInput';
 import { useWeatherQuery } from '@/features/weather/queries';
 import { WeatherChip } from '@/features/weather/WeatherChip';
 import { useActivityTitle } from '@/locales/useActivityTitle';
