@@ -112,7 +112,7 @@ test('acceptance check 12: a link preview shows sport, date, place, three number
   const readTag = (name: string) =>
     new RegExp(`"og:${name}" content="([^"]*)"`).exec(html)?.[1] ?? '';
   expect(readTag('title')).toMatch(/^Malbun · Hike · [\d.]+ km · [\d:]+ · [\d,]+ m climbed$/);
-  expect(readTag('description')).toMatch(/^Hike on \d+ \w{3} \d{4}/);
+  expect(readTag('description')).toMatch(/^Hike · \d+ \w{3} \d{4}/);
 
   const png = await (await request.get(readTag('image'))).body();
   const pixelCounts = await page.evaluate(
