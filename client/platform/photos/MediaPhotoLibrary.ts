@@ -13,6 +13,7 @@ import {
   Query,
   requestPermissionsAsync,
   type AssetMetadata,
+  type EventSubscription,
   type GranularPermission,
   type PermissionResponse,
 } from 'expo-media-library';
@@ -62,19 +63,21 @@ function hasCreationTime(
 /** Asset ids are `ph://` URIs on iOS and `content://` URIs on Android. */
 export class MediaPhotoLibrary implements PhotoLibrary {
   private readonly listeners = new Set<() => void>();
+  private isAccessGranted = false;
+  private librarySubscription: EventSubscription | null = null;
 
   async getAccess(): Promise<PhotoAccess> {
-    return toAccess(await getPermissionsAsync(IS_WRITE_ONLY, PERMISSION_TYPES));
+    return this.applyPermission(await getPermissionsAsync(IS_WRITE_ONLY, PERMISSION_TYPES));
   }
 
   async requestAccess(): Promise<PhotoAccess> {
-    return toAccess(await requestPermissionsAsync(IS_WRITE_ONLY, PERMISSION_TYPES));
+    return this.applyPermission(await requestPermissionsAsync(IS_WRITE_ONLY, PERMISSION_TYPES));
   }
 
   async presentLimitedPicker(): Promise<void> {
     await presentPermissionsPicker(PERMISSION_TYPES);
     // Android resolves when the picker closes, and sends no change event for a new selection.
-    this.listeners.forEach((listener) => listener());
+    this.notifyListeners();
   }
 
   async listAssets({ start, end }: TimeRange): Promise<PhotoAsset[]> {
@@ -157,11 +160,31 @@ export class MediaPhotoLibrary implements PhotoLibrary {
 
   subscribe(listener: () => void): () => void {
     this.listeners.add(listener);
-    const subscription = addListener(() => listener());
+    this.updateLibrarySubscription();
     return () => {
       this.listeners.delete(listener);
-      subscription.remove();
+      this.updateLibrarySubscription();
     };
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach((listener) => listener());
+  }
+
+  private applyPermission(response: PermissionResponse): PhotoAccess {
+    this.isAccessGranted = response.granted;
+    this.updateLibrarySubscription();
+    return toAccess(response);
+  }
+
+  /** Android's observer queries the library on each change, and a refused query crashes the app. */
+  private updateLibrarySubscription(): void {
+    if (this.isAccessGranted && this.listeners.size > 0) {
+      this.librarySubscription ??= addListener(() => this.notifyListeners());
+    } else {
+      this.librarySubscription?.remove();
+      this.librarySubscription = null;
+    }
   }
 
   private async hasAccess(): Promise<boolean> {

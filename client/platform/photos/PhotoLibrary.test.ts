@@ -197,6 +197,22 @@ describe(`MediaPhotoLibrary on ${Platform.OS}`, () => {
 
   beforeEach(() => deviceFileStore.clearTemporaryFiles());
 
+  it('registers no native observer without access', async () => {
+    (await grantAccess([], 'blocked')).library.subscribe(jest.fn());
+
+    expect(mediaLibrary.listeners.size).toBe(0);
+  });
+
+  it('notifies a subscriber that subscribed before access was granted', async () => {
+    const { library } = createNativeHarness([], 'full');
+    const listener = jest.fn();
+    library.subscribe(listener);
+    await library.requestAccess();
+    emitLibraryChange();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   it('marks screenshots only on iOS', async () => {
     const { library } = await grantAccess([{ id: 'a', isScreenshot: true }]);
 
