@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { deviceFileStore } from './deviceFileStore';
@@ -65,6 +66,7 @@ describe('deviceFileStore.clearTemporaryFiles', () => {
   it.each([
     ['ImageManipulator', false],
     ['DocumentPicker', false],
+    ['uploads', false],
     ['health', true],
   ])('leaves a file in the cache directory %s: %s', async (directoryName, expected) => {
     const directory = new Directory(Paths.cache, directoryName);
@@ -75,5 +77,40 @@ describe('deviceFileStore.clearTemporaryFiles', () => {
     await deviceFileStore.clearTemporaryFiles();
 
     expect(file.exists).toBe(expected);
+  });
+});
+
+describe('deviceFileStore.openBundledAsset', () => {
+  const ASSET_MODULE = 1;
+  const copyAsset = jest.fn(() => deviceFileStore.writeTemporaryFile('world.pmtiles', BYTES));
+
+  beforeEach(async () => {
+    await deviceFileStore.clearTemporaryFiles();
+    copyAsset.mockClear();
+    // As in a release build: every call returns a new instance, which copies the file once.
+    jest.spyOn(Asset, 'fromModule').mockImplementation(() => {
+      const asset = new Asset({ name: 'world', type: 'pmtiles', uri: 'assets_maps_world' });
+      let copy: Promise<string> | undefined;
+      asset.downloadAsync = async () =>
+        Object.assign(asset, { localUri: await (copy ??= copyAsset()) });
+      return asset;
+    });
+  });
+
+  it('copies an asset once for concurrent and later calls', async () => {
+    await Promise.all([
+      deviceFileStore.openBundledAsset(ASSET_MODULE),
+      deviceFileStore.openBundledAsset(ASSET_MODULE),
+    ]);
+    await deviceFileStore.openBundledAsset(ASSET_MODULE);
+
+    expect(copyAsset).toHaveBeenCalledTimes(1);
+  });
+
+  it('copies an asset again after its copy was deleted', async () => {
+    await deviceFileStore.openBundledAsset(ASSET_MODULE);
+    await deviceFileStore.clearTemporaryFiles();
+
+    expect((await deviceFileStore.openBundledAsset(ASSET_MODULE)).sizeBytes).toBe(BYTES.length);
   });
 });

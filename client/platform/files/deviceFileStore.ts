@@ -4,8 +4,28 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { FileStore, RandomAccessFile } from './FileStore';
 import { createStagingFile, STAGING_DIRECTORY_NAME } from './staging';
 
-/** Inside the cache directory. expo-image-manipulator and expo-document-picker name the last two. */
-const TEMPORARY_DIRECTORY_NAMES = [STAGING_DIRECTORY_NAME, 'ImageManipulator', 'DocumentPicker'];
+/** Inside the cache directory. Expo's modules name the last three; `uploads` holds request bodies. */
+const TEMPORARY_DIRECTORY_NAMES = [
+  STAGING_DIRECTORY_NAME,
+  'ImageManipulator',
+  'DocumentPicker',
+  'uploads',
+];
+
+const bundledAssets = new Map<number, Asset>();
+
+/**
+ * `Asset.fromModule` returns a new instance each time. On Android, each instance hashes the whole
+ * cached copy, and overwrites a copy that another instance is still writing.
+ */
+function getBundledAsset(assetModule: number): Asset {
+  const knownAsset = bundledAssets.get(assetModule);
+  // Android may empty the cache directory while the app runs.
+  const isEvicted = knownAsset?.localUri && !new File(knownAsset.localUri).exists;
+  const asset = knownAsset && !isEvicted ? knownAsset : Asset.fromModule(assetModule);
+  bundledAssets.set(assetModule, asset);
+  return asset;
+}
 
 async function openFile(uri: string): Promise<RandomAccessFile> {
   // The default mode is read-write, which fails inside the iOS app bundle.
@@ -25,7 +45,7 @@ export const deviceFileStore: FileStore = {
 
   /** Android copies the asset from the package to the cache directory; iOS reads it in place. */
   async openBundledAsset(assetModule) {
-    const { localUri, name } = await Asset.fromModule(assetModule).downloadAsync();
+    const { localUri, name } = await getBundledAsset(assetModule).downloadAsync();
     if (localUri === null) throw new Error(`Bundled asset name=${name} has no localUri`);
     return openFile(localUri);
   },
