@@ -12,7 +12,11 @@ export class MockVideoPlayer {
   playing = false;
   status = 'readyToPlay';
 
-  constructor(readonly source: string) {}
+  constructor(public source: string | null) {}
+
+  async replaceAsync(source: string): Promise<void> {
+    this.source = source;
+  }
 
   play(): void {
     this.playing = true;
@@ -30,7 +34,7 @@ export class MockVideoPlayer {
 /** The players of the mounted components, oldest first. */
 export const mountedPlayers = new Set<MockVideoPlayer>();
 
-export function useVideoPlayer(source: string, setup?: (player: MockVideoPlayer) => void) {
+export function useVideoPlayer(source: string | null, setup?: (player: MockVideoPlayer) => void) {
   const [player] = useState(() => {
     const newPlayer = new MockVideoPlayer(source);
     setup?.(newPlayer);

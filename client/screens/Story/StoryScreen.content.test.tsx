@@ -1,9 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { importSummaries } from '@/features/activities/importSummaries';
 import { buildRoute, MINUTE_MS, START } from '@test/builders';
 import { buildFakeAsset } from '@test/fakeBuilders';
-import { mountedPlayers } from '@test/mockExpoVideo';
+import { MockVideoPlayer, mountedPlayers } from '@test/mockExpoVideo';
 import { renderApp } from '@test/renderApp';
 import {
   advanceClock,
@@ -83,10 +83,22 @@ describe('a clip', () => {
 
     pressButton('Clip 1 of 1');
 
-    expect([...mountedPlayers]).toMatchObject([
-      { playing: false },
-      { playing: true, muted: false, currentTime: 0 },
-    ]);
+    await waitFor(() =>
+      expect([...mountedPlayers]).toMatchObject([
+        { playing: false },
+        { playing: true, muted: false, currentTime: 0 },
+      ]),
+    );
+  });
+
+  it('shows a message when the library cannot open it', async () => {
+    jest.spyOn(MockVideoPlayer.prototype, 'replaceAsync').mockRejectedValueOnce(new Error('load'));
+    await renderStory(createStoryServices({ assets }));
+    await scrubTo(0.5);
+
+    pressButton('Clip 1 of 1');
+
+    expect(await screen.findByText(/^This clip can’t be played/)).toBeOnTheScreen();
   });
 });
 
