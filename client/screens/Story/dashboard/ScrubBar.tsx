@@ -38,7 +38,8 @@ function PositionSlider({ playhead, width }: Omit<ScrubBarProps, 'height'>): Rea
 
   return (
     <Slider
-      aria-label={t('controls.position')}
+      // The slider's native view ignores `aria-label`, which only `View` translates.
+      accessibilityLabel={t('controls.position')}
       aria-valuemin={0}
       aria-valuemax={STEP_COUNT}
       aria-valuenow={value}
