@@ -2,7 +2,7 @@ import { useCallback, useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { useActivityCountQuery } from '@/features/activities/queries';
-import { useAutomaticImport } from '@/features/activities/useImport';
+import { useAutomaticImport, useImportStatus } from '@/features/activities/useImport';
 import type { TabScreenProps } from '@/navigation/routes';
 import type { Sport } from '@core/activity/types';
 
@@ -13,6 +13,8 @@ import { SportFilter } from './SportFilter';
 export function ActivitiesScreen({ navigation }: TabScreenProps<'Activities'>): ReactElement {
   const [sport, setSport] = useState<Sport | null>(null);
   const activityCount = useActivityCountQuery().data;
+  const importState = useImportStatus().state;
+  const isImporting = importState === 'pending' || importState === 'importing';
   // This is the first tab, so it stays mounted for as long as the tabs do.
   useAutomaticImport();
 
@@ -23,7 +25,9 @@ export function ActivitiesScreen({ navigation }: TabScreenProps<'Activities'>): 
 
   return (
     <Screen>
-      {activityCount !== 0 && <SportFilter sport={sport} onSportChange={setSport} />}
+      {(activityCount !== 0 || isImporting) && (
+        <SportFilter sport={sport} onSportChange={setSport} />
+      )}
       <ImportStatusBanner />
       <ActivityList
         key={sport}

@@ -43,6 +43,14 @@ export function WelcomeScreen(): ReactElement {
         <View style={[styles.artwork, { minHeight: insets.top + MIN_ARTWORK_HEIGHT }]}>
           <WelcomeArtwork topInset={insets.top} />
           <LinearGradient colors={FADE_COLORS} style={styles.fade} />
+          <AppText
+            variant="footnote"
+            color={colors.textMuted}
+            maxFontSizeMultiplier={1}
+            style={styles.attribution}
+          >
+            {t('mapAttribution')}
+          </AppText>
         </View>
         <View style={styles.content}>
           <FadeInView key={String(isOutcomeShown)}>
@@ -81,6 +89,7 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   artwork: { flexGrow: 1, overflow: 'hidden' },
   fade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '18%' },
+  attribution: { position: 'absolute', right: spacing.xl, bottom: 0 },
   content: { gap: spacing.lg, paddingHorizontal: spacing.xl, paddingBottom: spacing.lg },
   wordmark: { fontSize: 13, lineHeight: 18, letterSpacing: 3 },
   button: { marginHorizontal: spacing.xl, marginTop: spacing.sm },

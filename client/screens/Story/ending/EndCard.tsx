@@ -59,7 +59,7 @@ export function EndCard({
               <View style={styles.highlights}>{highlights}</View>
             )}
             <PressableScale aria-label={label} onPress={onSharePoster} style={styles.tile}>
-              {!metrics.isNarrow && <Icon name="smartphone" size={18} />}
+              {!metrics.isNarrow && <Icon name="share" size={16} />}
               <PlayerText
                 variant="captionStrong"
                 numberOfLines={2}
@@ -75,7 +75,7 @@ export function EndCard({
         <Button
           size="compact"
           maxFontScale={MAX_FONT_SCALE}
-          icon="smartphone"
+          icon="share"
           label={label}
           variant="secondary"
           onPress={onSharePoster}
@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
   tile: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.sm,
     backgroundColor: colors.control,

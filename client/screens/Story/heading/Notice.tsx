@@ -58,4 +58,4 @@ export function Notice({ loadedStory, onRetry, onHeightChange }: NoticeProps): R
   );
 }
 
-const styles = StyleSheet.create({ banner: { marginVertical: spacing.xs } });
+const styles = StyleSheet.create({ banner: { marginTop: spacing.sm, marginBottom: spacing.xs } });

@@ -12,9 +12,9 @@ const FADE_IN = [
   applyOpacity(colors.background, 0.86),
   colors.background,
 ] as const;
-const BOTTOM_FADE_HEIGHT = 120;
+const BOTTOM_FADE_HEIGHT = 84;
 /** The part of the bottom fade that lies behind the counters. */
-export const BOTTOM_SCRIM_OVERLAP = 56;
+export const BOTTOM_SCRIM_OVERLAP = 12;
 /** The top fade begins this far above the end of the heading and ends as far into the stage. */
 const TOP_FADE_MARGIN = 20;
 
