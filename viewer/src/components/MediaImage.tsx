@@ -24,7 +24,6 @@ export function MediaImage({ mediaId, priority, isLarge = false }: MediaImagePro
         className="fill media-image"
         src={resource.url}
         alt=""
-        decoding="async"
         draggable={false}
         onError={() => setIsUndecodable(true)}
       />
