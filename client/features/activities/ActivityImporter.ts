@@ -31,7 +31,9 @@ const INITIAL_STATUS: ImportStatus = { state: 'pending', completedCount: 0, tota
  * Runs one import at a time. Every step is committed to the cache, so a run that is stopped by a
  * newer run, the read quota or the end of the process is resumed by the next one.
  */
-export class ActivityImporter {
+class ActivityImporter {
+  /** True from `reset` until the next `start`. */
+  isReset = false;
   private readonly listeners = new Set<() => void>();
   private status = INITIAL_STATUS;
   private abortController = new AbortController();
@@ -50,6 +52,7 @@ export class ActivityImporter {
   };
 
   start(): ImportRun {
+    this.isReset = false;
     this.abortController.abort();
     this.abortController = new AbortController();
     const { signal } = this.abortController;
@@ -63,6 +66,7 @@ export class ActivityImporter {
 
   /** Stops the current run, waits for its last write and returns to the initial status. */
   async reset(): Promise<void> {
+    this.isReset = true;
     this.abortController.abort();
     await this.completion;
     this.setStatus(INITIAL_STATUS);

@@ -13,6 +13,8 @@ export async function requireActivity(
   const cached = await findStoredActivity(services, activityId);
   if (cached !== null) return cached;
   const importer = getActivityImporter(services);
+  // A load that outlives the deletion of the local data must not import the workouts again.
+  if (importer.isReset) throw new ActivityNotFoundError(activityId);
   await importer.start().summaries;
   const imported = await findStoredActivity(services, activityId);
   if (imported !== null) return imported;

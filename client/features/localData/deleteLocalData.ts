@@ -7,12 +7,15 @@ import { deleteImportedMaps } from '@/features/maps/importedMaps';
 import { SETTINGS_QUERY_KEY } from '@/features/settings/queries';
 import { clearSettings } from '@/features/settings/settingsStore';
 import { clearEndedShares } from '@/features/shares/removeShares';
+import { getRunningUploads } from '@/features/shares/RunningUploads';
 import { clearWeather } from '@/features/weather/loadWeather';
 import type { Services } from '@/platform/Services';
 import { useServices } from '@/platform/ServicesContext';
 
 /** Active shares, their secrets and pending revocations stay, so that Unshare still works. */
 export async function deleteLocalData(services: Services): Promise<void> {
+  // First, because a share that is prepared without the photo choices would include excluded photos.
+  await getRunningUploads(services).stopAll();
   await clearActivityData(services);
   await clearWeather(services);
   await deleteImportedMaps(services);

@@ -5,10 +5,11 @@ import type { UploadProgress } from './upload/types';
 interface RunningUpload {
   controller: AbortController;
   progress: UploadProgress | null;
+  completion: Promise<unknown>;
 }
 
 /** The uploads of this process, by share id. They continue when their screen closes. */
-export class RunningUploads {
+class RunningUploads {
   private readonly uploads = new Map<string, RunningUpload>();
   private readonly listeners = new Set<() => void>();
 
@@ -16,15 +17,12 @@ export class RunningUploads {
     return this.uploads.size === 0;
   }
 
-  /** Returns the signal that `stop` aborts. */
-  add(shareId: string): AbortSignal {
+  /** Lists `shareId` until `upload` settles. `stop` aborts the signal that `upload` receives. */
+  run<Result>(shareId: string, upload: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
     const controller = new AbortController();
-    this.uploads.set(shareId, { controller, progress: null });
-    return controller.signal;
-  }
-
-  remove(shareId: string): void {
-    this.uploads.delete(shareId);
+    const completion = upload(controller.signal).finally(() => this.uploads.delete(shareId));
+    this.uploads.set(shareId, { controller, progress: null, completion });
+    return completion;
   }
 
   has(shareId: string): boolean {
@@ -33,6 +31,13 @@ export class RunningUploads {
 
   stop(shareId: string): void {
     this.uploads.get(shareId)?.controller.abort();
+  }
+
+  /** Resolves when every upload has stored its final state. */
+  async stopAll(): Promise<void> {
+    const uploads = [...this.uploads.values()];
+    uploads.forEach(({ controller }) => controller.abort());
+    await Promise.allSettled(uploads.map(({ completion }) => completion));
   }
 
   /** Null until the first object is prepared. */

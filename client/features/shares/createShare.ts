@@ -67,7 +67,8 @@ async function uploadShare(
 ): Promise<ActiveShare | FailedShare> {
   let share = preparingShare;
   try {
-    const { card, plan, story } = await rejectOnAbort(prepareShare(services, share), signal);
+    const preparation = prepareShare(services, share, signal);
+    const { card, plan, story } = await rejectOnAbort(preparation, signal);
     const cipher = await createShareCipher();
     const { id: serverId, ownerSecret, expiresAt } = await postShare(services, signal);
     const credentials = { id: serverId, ownerSecret };
@@ -122,16 +123,12 @@ export async function createShare(
 ): Promise<ActiveShare | FailedShare> {
   const id = await generateId();
   const share: UnfinishedShare = { ...request, id, state: 'preparing', createdAt: Date.now() };
-  const runningUploads = getRunningUploads(services);
-  const signal = runningUploads.add(id);
-  try {
+  return getRunningUploads(services).run(id, async (signal) => {
     await saveShare(services, share);
     const [result] = await Promise.all([
       uploadShare(services, share, signal),
       replacedShare && discardShare(services, replacedShare),
     ]);
     return result;
-  } finally {
-    runningUploads.remove(id);
-  }
+  });
 }

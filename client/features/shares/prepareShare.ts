@@ -1,3 +1,4 @@
+import { throwIfAborted } from '@/api/abort';
 import { loadStoryMap } from '@/features/maps/loadStoryMap';
 import { loadSettings } from '@/features/settings/settingsStore';
 import { roundCoordinate } from '@/features/weather/fetchTypicalWeather';
@@ -38,9 +39,14 @@ async function loadVisibleWeather(
 }
 
 /** Gathers everything that `share` will contain, except the bytes of its media. */
-export async function prepareShare(services: Services, share: Share): Promise<PreparedShare> {
+export async function prepareShare(
+  services: Services,
+  share: Share,
+  signal: AbortSignal,
+): Promise<PreparedShare> {
   const { units } = await loadSettings(services);
   const source = await loadShareSource(services, share.activityId);
+  throwIfAborted(signal);
   const plan = planShare(source, share);
   const [map, weather] = await Promise.all([
     // The map's origin and bounds come from the route, so it is clipped for the visible part only.
