@@ -14,6 +14,20 @@ it('uses the device’s totals and leaves the others null', () => {
   expect(totals).toEqual({ distanceM: 4835.38, ascentM: null, avgHrBpm: null, maxHrBpm: null });
 });
 
+it('ends a pause that was never resumed at the end of the workout', () => {
+  const pauses = [{ start: '2025-01-29T12:50:00Z', end: null }];
+
+  const workout = parseWorkoutFile(JSON.stringify({ ...RUN, pauses }));
+
+  expect(workout.pauses).toMatchObject([{ end: workout.end }]);
+});
+
+it.each(['device', 'pauses', 'route', 'heartRate'])('reads a null %s as absent', (field) => {
+  expect(parseWorkoutFile(JSON.stringify({ ...RUN, [field]: null }))).toEqual(
+    parseWorkoutFile(JSON.stringify(RUN)),
+  );
+});
+
 it('names the field that is invalid', () => {
   const route = [{ t: RUN.start, lat: '47', lon: 8 }];
 

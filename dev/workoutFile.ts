@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { EMPTY_TOTALS } from '@/platform/health/HealthSource';
 import { SPORTS } from '@core/activity/types';
 
 import type { FakeWorkout } from './fakes/FakeHealthSource';
@@ -18,8 +19,8 @@ const workoutFileSchema = z.object({
       avgHrBpm: optionalNumberSchema,
       maxHrBpm: optionalNumberSchema,
     })
-    .prefault({}),
-  pauses: z.array(z.object({ start: timestampSchema, end: timestampSchema })).default([]),
+    .nullish(),
+  pauses: z.array(z.object({ start: timestampSchema, end: timestampSchema.nullish() })).nullish(),
   route: z
     .array(
       z.object({
@@ -30,8 +31,8 @@ const workoutFileSchema = z.object({
         speedMps: optionalNumberSchema,
       }),
     )
-    .default([]),
-  heartRate: z.array(z.object({ t: timestampSchema, bpm: z.number() })).default([]),
+    .nullish(),
+  heartRate: z.array(z.object({ t: timestampSchema, bpm: z.number() })).nullish(),
 });
 
 /**
@@ -47,17 +48,17 @@ export function parseWorkoutFile(text: string, id = 'workout-file'): FakeWorkout
   const { sport, start, end, device, pauses, route, heartRate } = result.data;
   return {
     id,
-    revision: `${start}-${end}-${route.length}`,
+    revision: `${start}-${end}-${route?.length ?? 0}`,
     sport,
     start,
     end,
     utcOffsetMinutes: null,
-    pauses,
-    totals: device,
+    pauses: (pauses ?? []).map((pause) => ({ start: pause.start, end: pause.end ?? end })),
+    totals: device ?? EMPTY_TOTALS,
     placeName: null,
     recordedWeather: null,
     sourceName: 'Workout file',
-    route: route.sort((left, right) => left.t - right.t),
-    heartRate: heartRate.sort((left, right) => left.t - right.t),
+    route: (route ?? []).sort((left, right) => left.t - right.t),
+    heartRate: (heartRate ?? []).sort((left, right) => left.t - right.t),
   };
 }

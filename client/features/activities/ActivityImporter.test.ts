@@ -48,6 +48,25 @@ describe('totals', () => {
     expect(await listDistances(services)).toEqual([expect.closeTo(9000, 0)]);
   });
 
+  test('an ascent of 0 beside a distance of 0 is derived from the route', async () => {
+    const totals = { ...NO_TOTALS, distanceM: 0, ascentM: 0 };
+    const route = buildRoute().map((point, index) => ({ ...point, altM: index }));
+
+    const services = await createImportedServices({
+      workouts: [buildFakeWorkout({ start: START, totals, route })],
+    });
+
+    expect(await listActivities(services)).toMatchObject([{ ascentM: expect.closeTo(360) }]);
+  });
+
+  test('an ascent of 0 beside a recorded distance is kept', async () => {
+    const totals = { ...NO_TOTALS, distanceM: 10_000, ascentM: 0 };
+
+    const services = await createImportedServices({ workouts: [buildFakeWorkout({ totals })] });
+
+    expect(await listActivities(services)).toMatchObject([{ ascentM: 0 }]);
+  });
+
   test('an indoor workout with no distance imports with none', async () => {
     const workouts = [buildFakeWorkout({ totals: NO_TOTALS })];
 

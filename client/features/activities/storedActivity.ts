@@ -30,11 +30,12 @@ function keepPositive(value: number | null): number | null {
   return value !== null && value > 0 && Number.isFinite(value) ? value : null;
 }
 
-/** Replaces impossible totals with null. Only the ascent can be a recorded zero. */
+/** Replaces impossible totals with null. A zero ascent is a measurement only beside a distance. */
 export function sanitizeTotals(totals: ActivityTotals): ActivityTotals {
+  const distanceM = keepPositive(totals.distanceM);
   return {
-    distanceM: keepPositive(totals.distanceM),
-    ascentM: totals.ascentM === 0 ? 0 : keepPositive(totals.ascentM),
+    distanceM,
+    ascentM: totals.ascentM === 0 && distanceM !== null ? 0 : keepPositive(totals.ascentM),
     avgHrBpm: keepPositive(totals.avgHrBpm),
     maxHrBpm: keepPositive(totals.maxHrBpm),
   };
