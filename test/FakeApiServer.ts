@@ -5,7 +5,7 @@ import { MAX_OBJECT_BYTES, MAX_SHARE_BYTES, MAX_SHARE_OBJECT_COUNT } from '@core
 
 import { DAY_MS } from './builders';
 import { buildWeatherResponse } from './FakeWeatherApi';
-import { delay } from '../dev/fakes/delay';
+import { simulateLatency } from '../dev/fakes/simulateLatency';
 
 const ROUTES = {
   createShare: /^POST \/shares$/,
@@ -174,7 +174,7 @@ export class FakeApiServer implements ApiConnection {
     this.requestListeners.forEach((listener) => listener());
 
     await this.responseGate;
-    if (this.latencyMs > 0) await delay(this.latencyMs);
+    if (this.latencyMs > 0) await simulateLatency(this.latencyMs);
     if (typeof fault === 'number') return createEmptyResponse(fault);
     if (fault === 'stalled') return rejectWhenAborted(request.signal);
     if (fault === 'dropped') throw new TypeError('Network request failed');

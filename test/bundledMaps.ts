@@ -5,7 +5,7 @@ import { REGION_ARCHIVES, WORLD_ARCHIVE } from '@assets/maps/archives';
 const fileContents = new Map<number, Uint8Array>();
 
 /** Under Jest and in benchmarks, the `assetModule` of an archive is the path of its file. */
-export function readBundledMap(assetModule: number): Uint8Array {
+function readBundledMap(assetModule: number): Uint8Array {
   const bytes = fileContents.get(assetModule) ?? new Uint8Array(readFileSync(String(assetModule)));
   fileContents.set(assetModule, bytes);
   return bytes;

@@ -20,7 +20,7 @@ export interface StoredRecord<Value> {
 }
 
 /** Validated, versioned records under one key each, so a corrupt one cannot affect the others. */
-export class RecordStore<Value> {
+class RecordStore<Value> {
   private readonly keyPrefix: string;
   private lastOperation: Promise<unknown> = Promise.resolve();
 

@@ -48,7 +48,7 @@ export function computeSportTotals(activities: readonly CalendarActivity[]): Spo
   }).filter((total) => total.activityCount > 0);
 }
 
-export function groupByDay<Item extends CalendarActivity>(
+function groupByDay<Item extends CalendarActivity>(
   activities: readonly Item[],
 ): Map<string, Item[]> {
   const activitiesByDay = new Map<string, Item[]>();

@@ -10,7 +10,7 @@ import {
 } from '@/platform/health/HealthSource';
 import type { ActivityTotals, HrSample, RoutePoint, Timestamp } from '@core/activity/types';
 
-import { delay } from './delay';
+import { simulateLatency } from './simulateLatency';
 
 export interface FakeWorkout extends Workout {
   totals: ActivityTotals;
@@ -103,7 +103,7 @@ export class FakeHealthSource implements HealthSource {
   }
 
   private async simulateRead(): Promise<void> {
-    if (this.latencyMs > 0) await delay(this.latencyMs);
+    if (this.latencyMs > 0) await simulateLatency(this.latencyMs);
     if (this.remainingReadCount <= 0) throw new HealthQuotaError('remainingReadCount is 0');
     this.remainingReadCount -= 1;
   }

@@ -1,6 +1,6 @@
 import type { ApiConnection } from '@/platform/Services';
 
-import { delay } from '../fakes/delay';
+import { simulateLatency } from '../fakes/simulateLatency';
 import type { NetworkCondition } from '../scenarios/Scenario';
 
 const SLOW_RESPONSE_DELAY_MS = 3000;
@@ -12,7 +12,7 @@ export function createDevApi(condition: NetworkCondition): ApiConnection {
     baseUrl: baseUrl.replace(/\/+$/, ''),
     async fetch(request) {
       if (condition === 'offline') throw new TypeError('Network request failed');
-      if (condition === 'slow') await delay(SLOW_RESPONSE_DELAY_MS);
+      if (condition === 'slow') await simulateLatency(SLOW_RESPONSE_DELAY_MS);
       if (
         condition === 'failing' &&
         (request.method === 'PUT' || request.url.includes('/weather'))

@@ -5,7 +5,7 @@ export type ActivityChange = 'summaries' | 'routes';
 
 type ChangeListener = (change: ActivityChange) => Promise<void>;
 
-export class ActivityEvents {
+class ActivityEvents {
   private readonly listeners = new Set<ChangeListener>();
 
   /** Returns the unsubscriber. */

@@ -5,7 +5,7 @@ import { isEnded, type FailedShare } from './share';
 import { listShares, removeShare, updateShare } from './shareStore';
 
 /** Unlists `share` and erases its details. Only what a pending DELETE needs stays stored. */
-export async function dismissShare(services: Services, share: FailedShare): Promise<void> {
+async function dismissShare(services: Services, share: FailedShare): Promise<void> {
   const stored = await updateShare(services, share, (current) => ({
     ...current,
     activity: { ...current.activity, placeName: null },

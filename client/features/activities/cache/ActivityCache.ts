@@ -22,7 +22,7 @@ function isCorruptionError(error: unknown): boolean {
  * The only connection to the cache database. Tasks run one at a time, because a statement from
  * another task would join an open transaction. A corrupt or outdated file is replaced.
  */
-export class ActivityCache {
+class ActivityCache {
   private readonly mutex = new Mutex();
   private readonly rebuildListeners = new Set<() => void>();
   private connection: SqlConnection | null = null;
