@@ -1,9 +1,9 @@
 import type { RoutePoint } from '@core/activity/types';
-import { buildPoint, buildRouteFromLegs } from '@test/routeBuilders';
+import { buildPoint, buildRouteFromLegs, toTime } from '@test/routeBuilders';
 
 import { cleanRoute } from './cleanRoute';
 
-const HIKE = { sport: 'hike' } as const;
+const HIKE = { sport: 'hike', start: toTime(0), end: toTime(86_400) } as const;
 
 function buildWalk(durationS: number, intervalS = 1): RoutePoint[] {
   return buildRouteFromLegs([{ durationS, northM: 1.4 * durationS }], intervalS);
@@ -40,6 +40,15 @@ describe('positions', () => {
   ])('exclude a fix with %s', (_, overrides) => {
     const [first, second, third] = buildWalk(60, 30);
     expect(cleanRoute([first, { ...second, ...overrides }, third], HIKE)).toEqual([first, third]);
+  });
+
+  it('exclude a cached fix from the day before', () => {
+    const walk = buildWalk(100);
+    expect(cleanRoute([buildPoint(-86_400, -9000), ...walk], HIKE)).toEqual(walk);
+  });
+
+  it('exclude fixes after the end of the workout', () => {
+    expect(cleanRoute(buildWalk(100), { ...HIKE, end: toTime(60) })).toEqual(buildWalk(60));
   });
 
   it('exclude a leading run of (0, 0) that is longer than the real route', () => {
@@ -124,6 +133,6 @@ describe('altitudes', () => {
 
   it('are unchanged on a steep ski run', () => {
     const route = buildRouteFromLegs([{ durationS: 60, northM: 1200, climbM: -480 }]);
-    expect(cleanRoute(route, { sport: 'snow' })).toEqual(route);
+    expect(cleanRoute(route, { ...HIKE, sport: 'snow' })).toEqual(route);
   });
 });

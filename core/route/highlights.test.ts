@@ -21,7 +21,7 @@ function buildProfile(
 ) {
   const points = buildRouteFromLegs(legs, intervalS);
   const activity = buildActivityForRoute(points, overrides);
-  return computeRouteProfile(cleanRoute(points, { sport }), activity);
+  return computeRouteProfile(cleanRoute(points, activity), activity);
 }
 
 describe('a downhill day', () => {

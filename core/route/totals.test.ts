@@ -118,6 +118,27 @@ describe('moving time', () => {
     expect(deriveTotals(points).movingDurationS).toBe(60);
   });
 
+  it('comes from the positions when every speed is 0 along a real route', () => {
+    const points = buildRouteFromLegs([{ durationS: 600, northM: 1800 }]);
+    expect(deriveTotals(points.map((p) => ({ ...p, speedMps: 0 }))).movingDurationS).toBe(600);
+  });
+
+  it('is 0 when every speed is 0 and the positions only drift', () => {
+    const points = buildRouteFromLegs([{ durationS: 60, northM: 60 }]);
+    expect(deriveTotals(points.map((p) => ({ ...p, speedMps: 0 }))).movingDurationS).toBe(0);
+  });
+
+  it('gives the true pace when the route stops halfway through the recorded distance', () => {
+    const points = buildRouteFromLegs([{ durationS: 900, northM: 2700 }]);
+    const totals = deriveTotals(points, { end: toTime(2000), distanceM: 5400 });
+    expect(computeAverageSpeedMps(totals)).toBeCloseTo(3);
+  });
+
+  it('excludes a wait before the first fix', () => {
+    const points = buildRouteFromLegs([{ durationS: 900, northM: 2700 }]).slice(300);
+    expect(deriveTotals(points, { distanceM: 1850 }).movingDurationS).toBe(600);
+  });
+
   it('prefers the recorded speed to position drift', () => {
     const points = buildRouteFromLegs([{ durationS: 60, northM: 60 }]);
     const speedsMps = points.map((_, index) => (index <= 20 ? 0.5 : 0.49));

@@ -1,13 +1,15 @@
 import type { ActivitySummary, HrSample, RoutePoint } from '@core/activity/types';
 import type { StoryActivity } from '@core/story/input';
 
-import { computeRouteProfile } from './profile';
+import { computeRouteProfile, type RouteProfile } from './profile';
 import { computeTimerValuesS } from './timer';
 
 const MIN_HEART_RATE_BPM = 25;
 const MAX_HEART_RATE_BPM = 250;
 /** A sample represents the timer time since the previous sample, up to this limit. */
 const MAX_HEART_RATE_WEIGHT_S = 30;
+/** A route that is shorter than this fraction of the recorded distance is incomplete. */
+const MIN_ROUTE_COVERAGE = 0.9;
 
 /** Sorts the samples and drops sensor dropouts, which are recorded as 0 or 255 bpm. */
 export function cleanHeartRate(samples: readonly HrSample[]): HrSample[] {
@@ -43,6 +45,23 @@ function computeHeartRateTotals(
 }
 
 /**
+ * The recorded distance includes ground from before the first fix and after the last. For an
+ * incomplete route, that ground is timed at the route's mean speed, so that the pace stays true.
+ */
+function computeMovingDurationS(summary: ActivitySummary, profile: RouteProfile): number {
+  const { distanceM, durationS } = summary;
+  const lastIndex = profile.movingS.length - 1;
+  if (lastIndex < 0) return durationS;
+
+  const movingS = Math.min(profile.movingS[lastIndex], durationS);
+  const coverage = distanceM ? profile.distanceM[lastIndex] / distanceM : 1;
+  if (movingS === 0 || coverage >= MIN_ROUTE_COVERAGE) return movingS;
+
+  const uncoveredS = durationS - (profile.timerS[lastIndex] - profile.timerS[0]);
+  return Math.min(movingS / coverage, movingS + uncoveredS, durationS);
+}
+
+/**
  * Keeps the totals of `summary`, so that they match the watch, and derives the missing ones from
  * the clean `route` and from `heartRate`. Other fields of `summary` are preserved.
  */
@@ -60,7 +79,7 @@ export function resolveTotals<Summary extends ActivitySummary>(
     ascentM: summary.ascentM ?? profile.ascentM?.at(-1) ?? null,
     avgHrBpm: summary.avgHrBpm ?? heartRateTotals.avgHrBpm,
     maxHrBpm: summary.maxHrBpm ?? heartRateTotals.maxHrBpm,
-    movingDurationS: Math.min(profile.movingS.at(-1) ?? Infinity, summary.durationS),
+    movingDurationS: computeMovingDurationS(summary, profile),
   };
 }
 
