@@ -56,6 +56,11 @@ interface OffsetRange {
   endS: number;
 }
 
+/** The duration is rounded because the photo library displays a clip of 60.4 s as 1:00. */
+export function isLongClip({ durationS }: Pick<StoryMedia, 'durationS'>): boolean {
+  return Math.round(durationS ?? 0) > MAX_CLIP_DURATION_S;
+}
+
 function getOffsetRange(route: readonly RoutePoint[], activity: TimeRange): OffsetRange | null {
   if (route.length === 0) return null;
   return {
@@ -111,8 +116,7 @@ export function planShare(candidates: ShareCandidates, options: ShareOptions): S
   function findOmissionReason(media: CandidateMedia): OmissionReason | null {
     if (media.isMissing) return 'missing';
     if (media.mediaType === 'photo') return null;
-    // The photo library displays a clip of 60.4 s as 1:00.
-    if (Math.round(media.durationS ?? 0) > MAX_CLIP_DURATION_S) return 'longClip';
+    if (isLongClip(media)) return 'longClip';
     // A clip is uploaded unchanged, so it keeps its GPS tag.
     return isRouteEndsHidden && !isInsideRange(media, visibleRange) ? 'hiddenClip' : null;
   }

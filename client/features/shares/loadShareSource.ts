@@ -4,7 +4,7 @@ import {
 } from '@/features/activities/loadActivityDetails';
 import { loadStoryMedia } from '@/features/photos/loadStoryMedia';
 import type { Services } from '@/platform/Services';
-import type { CandidateMedia } from '@core/share/planShare';
+import { isLongClip, type CandidateMedia } from '@core/share/planShare';
 
 export interface ShareSource extends ActivityDetails {
   media: CandidateMedia[];
@@ -19,8 +19,9 @@ export async function loadShareSource(
   const storyMedia = await loadStoryMedia(services, activityId);
   const media = await Promise.all(
     storyMedia.map(async (item) => {
-      const isReadableClip = item.mediaType === 'video' && !item.isMissing;
-      const clipSizeBytes = isReadableClip ? await services.photos.getClipSizeBytes(item.id) : null;
+      // On iOS, reading the size exports the clip, and a long one can take gigabytes.
+      const isSendableClip = item.mediaType === 'video' && !item.isMissing && !isLongClip(item);
+      const clipSizeBytes = isSendableClip ? await services.photos.getClipSizeBytes(item.id) : null;
       return { ...item, clipSizeBytes };
     }),
   );

@@ -100,6 +100,15 @@ describe('before the upload', () => {
     expect(await screen.findByText('Left out: 1 clip longer than 60 seconds')).toBeVisible();
   });
 
+  it('does not export a long clip to measure it', async () => {
+    const fixture = await createShareFixture({ assets: [buildClip('clip-1', 2400, 1000, 75)] });
+    const getClipSizeBytes = jest.spyOn(fixture.photos, 'getClipSizeBytes');
+
+    await openShareScreen(fixture);
+
+    expect(getClipSizeBytes).not.toHaveBeenCalled();
+  });
+
   it('says that a clip is left out above 300 MB', async () => {
     const fixture = await createShareFixture();
     jest.spyOn(fixture.photos, 'getClipSizeBytes').mockResolvedValue(310e6);
