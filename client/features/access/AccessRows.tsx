@@ -7,6 +7,9 @@ import { useHealthAccessQuery } from '@/features/activities/queries';
 import { useHealthAccessAction } from '@/features/activities/useHealthAccessAction';
 import { useChangePhotoAccessMutation, usePhotoAccessQuery } from '@/features/photos/queries';
 
+/** A wider button would leave the status beside it one word a line. */
+const MAX_BUTTON_FONT_SCALE = 1.3;
+
 interface AccessButtonProps {
   kind: 'allow' | 'change' | 'install';
   title: string;
@@ -22,6 +25,7 @@ function AccessButton({ kind, title, onPress }: AccessButtonProps): ReactElement
       aria-label={t('accessActionLabel', { action: label, title })}
       variant="secondary"
       size="compact"
+      maxFontScale={MAX_BUTTON_FONT_SCALE}
       onPress={onPress}
     />
   );

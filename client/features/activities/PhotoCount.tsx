@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
+import { spacing } from '@core/theme/metrics';
 
 /** The last part of a line of captions; it renders nothing for zero photos. */
 export function PhotoCount({
@@ -13,7 +15,7 @@ export function PhotoCount({
 }): ReactElement | null {
   if (count === 0) return null;
   return (
-    <>
+    <View style={styles.group}>
       <AppText variant="caption" color={color}>
         ·
       </AppText>
@@ -21,6 +23,10 @@ export function PhotoCount({
       <AppText variant="caption" color={color}>
         {count}
       </AppText>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

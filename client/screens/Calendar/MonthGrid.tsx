@@ -76,7 +76,6 @@ export function MonthGrid({ monthKey, onSwipe, ...gridState }: MonthGridProps): 
   const firstDay = firstWeekday === null ? 1 : firstWeekday - 1;
 
   const swipeGesture = Gesture.Pan()
-    .withTestId('month-swipe')
     .runOnJS(true)
     .activeOffsetX([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])
     .failOffsetY([-SWIPE_ACTIVATION_DISTANCE, SWIPE_ACTIVATION_DISTANCE])

@@ -8,6 +8,9 @@ import { useFormatter } from '@/features/settings/useFormatter';
 import { parseDateKey } from '@core/activity/localTime';
 import { spacing } from '@core/theme/metrics';
 
+/** Keeps the title on one line, so that the grid does not move between months. */
+const MAX_FONT_SCALE = 1.4;
+
 interface MonthHeaderProps {
   monthKey: string;
   onStep: (monthCount: number) => void;
@@ -24,7 +27,13 @@ export function MonthHeader({ monthKey, onStep }: MonthHeaderProps): ReactElemen
         label={t('previousMonth')}
         onPress={() => onStep(-1)}
       />
-      <AppText role="heading" variant="heading" isCentered style={styles.title}>
+      <AppText
+        role="heading"
+        variant="heading"
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.title}
+      >
         {formatter.formatDate(parseDateKey(monthKey), 'monthYear')}
       </AppText>
       <IconButton

@@ -61,6 +61,7 @@ export function SelectionBar({
         label={t(isChoosingCover ? 'summary.done' : 'summary.setCover')}
         variant="secondary"
         size="compact"
+        maxFontScale={MAX_FONT_SCALE}
         onPress={() => onChoosingCoverChange(!isChoosingCover)}
         style={styles.button}
       />

@@ -12,6 +12,7 @@ import { useFormatDay } from '@/features/shares/useFormatDay';
 import type { Timestamp } from '@core/activity/types';
 import { computeDaysLeft } from '@core/share/expiry';
 import { colors } from '@core/theme/colors';
+import { spacing } from '@core/theme/metrics';
 
 import { cardButtonProps, ShareCard } from './ShareCard';
 import { ShareHeading } from './ShareHeading';
@@ -49,14 +50,13 @@ export function ActiveShareCard({
     </View>
   );
 
-  function revoke(): void {
+  function revokeLink(): void {
     setIsConfirming(false);
     revokeMutation.mutate(share);
   }
 
   return (
     <>
-      {' '}
       <ShareCard
         share={share}
         actions={
@@ -78,7 +78,7 @@ export function ActiveShareCard({
               )}
               variant="danger"
               isLoading={revokeMutation.isPending}
-              onPress={share.revocation === null ? () => setIsConfirming(true) : revoke}
+              onPress={share.revocation === null ? () => setIsConfirming(true) : revokeLink}
             />
           </>
         }
@@ -104,7 +104,7 @@ export function ActiveShareCard({
         }
         confirmLabel={t('unshare.action')}
         cancelLabel={t('unshare.cancel')}
-        onConfirm={revoke}
+        onConfirm={revokeLink}
         onCancel={() => setIsConfirming(false)}
       />
     </>
@@ -118,5 +118,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
+    columnGap: spacing.md,
   },
 });

@@ -18,7 +18,8 @@ import { PrivacyHighlights } from './PrivacyHighlights';
 import { WelcomeArtwork } from './WelcomeArtwork';
 
 const FADE_COLORS = [applyOpacity(colors.background, 0), colors.background] as const;
-const MIN_ARTWORK_HEIGHT = 96;
+/** Below this, the map is too small to fill the width of the screen. */
+const MIN_ARTWORK_HEIGHT = 124;
 
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation(['welcome', 'common']);
