@@ -22,7 +22,7 @@ export function startPython(args: string[], options: SpawnOptions = {}): ChildPr
 }
 
 /** Resolves with the piped standard output, if any, once `child` has exited with code 0. */
-export async function waitForSuccess(child: ChildProcess): Promise<string> {
+async function waitForSuccess(child: ChildProcess): Promise<string> {
   const chunks: Buffer[] = [];
   child.stdout?.on('data', (chunk: Buffer) => chunks.push(chunk));
   const [exitCode, signal] = await once(child, 'close');

@@ -12,14 +12,17 @@ interface StringTree {
 }
 
 /** Fills the `{{name}}` placeholders of the app's strings, without the weight of i18next. */
-export function interpolate(template: string, values: Record<string, string | number>): string {
+export function interpolateTemplate(
+  template: string,
+  values: Record<string, string | number>,
+): string {
   return template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name]));
 }
 
 export const translateWeather: TranslateWeather = (key, values) => {
   let node: string | StringTree = weatherStrings;
   for (const name of key.split('.')) node = typeof node === 'string' ? node : node[name];
-  return interpolate(String(node), values ?? {});
+  return interpolateTemplate(String(node), values ?? {});
 };
 
 export function formatTitle(activity: ActivitySummary): string {
@@ -33,5 +36,5 @@ export function formatSubtitle(activity: ActivitySummary, formatter: Formatter):
 
 export function formatMediaLabel({ media }: Story, mediaIndex: number): string {
   const values = { position: mediaIndex + 1, total: media.length };
-  return interpolate(mediaStrings[media[mediaIndex].mediaType], values);
+  return interpolateTemplate(mediaStrings[media[mediaIndex].mediaType], values);
 }

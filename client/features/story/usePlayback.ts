@@ -43,7 +43,7 @@ export interface Playback {
   hasEnded: boolean;
   speed: PlaybackSpeed;
   /** Plays, pauses or, at the end, replays. */
-  toggle: () => void;
+  togglePlayback: () => void;
   pause: () => void;
   cycleSpeed: () => void;
 }
@@ -117,7 +117,7 @@ export function usePlayback(story: Story): Playback {
     }, [pause]),
   );
 
-  function toggle(): void {
+  function togglePlayback(): void {
     if (hasEnded) positionS.set(START_POSITION_S);
     setIsPlayRequested(!isPlaying);
   }
@@ -127,7 +127,7 @@ export function usePlayback(story: Story): Playback {
     isPlaying,
     hasEnded,
     speed,
-    toggle,
+    togglePlayback,
     pause,
     cycleSpeed: () => setSpeed(getNextSpeed),
   };

@@ -28,7 +28,7 @@ export interface LoadedStory {
   failedPart: 'media' | 'map' | null;
 }
 
-export type StoryInputState = { retry: () => void } & (
+export type StoryInputState = { retryLoad: () => void } & (
   { status: 'pending' } | { status: 'error'; error: Error } | ({ status: 'success' } & LoadedStory)
 );
 
@@ -73,20 +73,20 @@ export function useStoryInput(activityId: string): StoryInputState {
   const map = mapQuery.data?.map ?? null;
   const input = useMemo(() => details && { ...details, media, map }, [details, media, map]);
 
-  function retry(): void {
+  function retryLoad(): void {
     const failedQueries = [mediaQuery, mapQuery].filter((query) => query.isError);
     for (const query of failedQueries.length > 0 ? failedQueries : [detailsQuery])
       void query.refetch();
   }
 
-  if (detailsQuery.isLoadingError) return { status: 'error', error: detailsQuery.error, retry };
-  if (!input || mediaQuery.isPending || mapQuery.isPending) return { status: 'pending', retry };
+  if (detailsQuery.isLoadingError) return { status: 'error', error: detailsQuery.error, retryLoad };
+  if (!input || mediaQuery.isPending || mapQuery.isPending) return { status: 'pending', retryLoad };
   const failedMap = mapQuery.isError ? 'map' : null;
   return {
     status: 'success',
     input,
     nearbyRoutes: mapQuery.data?.nearbyRoutes ?? NO_ROUTES,
     failedPart: mediaQuery.isError ? 'media' : failedMap,
-    retry,
+    retryLoad,
   };
 }

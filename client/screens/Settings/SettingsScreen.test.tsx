@@ -42,6 +42,17 @@ it('shows an error when a setting cannot be saved', async () => {
   expect(await screen.findByRole('alert')).toHaveTextContent(/Please try again/);
 });
 
+it.each([
+  ['that a messenger may keep the card', /may still show the card after you unshare/],
+  ['that the host serves the page that decrypts', /serves the page that decrypts/],
+])('says in the privacy summary %s', async (_topic, expectedText) => {
+  await openSettings();
+
+  await userEvent.press(screen.getByRole('button', { name: /^What leaves your phone/ }));
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
 describe('Delete all local data', () => {
   it('empties the cache and returns to Welcome', async () => {
     const services = await openSettings();

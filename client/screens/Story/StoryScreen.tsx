@@ -23,14 +23,14 @@ export function StoryScreen({ navigation, route }: RootScreenProps<'Story'>): Re
   function renderContent(): ReactElement {
     if (state.status === 'pending') return <StorySkeleton metrics={metrics} />;
     if (state.status === 'success') {
-      const { input, nearbyRoutes, failedPart, retry } = state;
+      const { input, nearbyRoutes, failedPart, retryLoad } = state;
       return (
         <StoryPlayer
           // Another selection of photos is another timeline, which plays from its start.
           key={input.media.map(({ id }) => id).join()}
           loadedStory={{ input, nearbyRoutes, failedPart }}
           metrics={metrics}
-          onRetry={retry}
+          onRetry={retryLoad}
         />
       );
     }
@@ -39,7 +39,7 @@ export function StoryScreen({ navigation, route }: RootScreenProps<'Story'>): Re
       return (
         <ErrorState
           message={t(isQuotaExceeded ? 'errors.quota' : 'errors.load')}
-          onRetry={state.retry}
+          onRetry={state.retryLoad}
         />
       );
     }

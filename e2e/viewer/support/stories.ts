@@ -74,7 +74,7 @@ function openBundledMap(name: string): Promise<MapArchive> {
   });
 }
 
-export async function buildMap(route: StoryFixture['route']): Promise<StoryMap | null> {
+async function buildMap(route: StoryFixture['route']): Promise<StoryMap | null> {
   if (route.length === 0) return null;
   return buildStoryMap(route, {
     streetMaps: [await openBundledMap('liechtenstein'), await openBundledMap('montevideo')],

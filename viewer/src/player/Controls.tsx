@@ -11,7 +11,7 @@ import { Icon } from '../components/Icon';
 import { usePlaybackState } from '../playback/hooks';
 import { usePlayer } from '../playback/PlayerContext';
 import { toggleFullscreen, useIsFullscreen } from '../playback/useFullscreen';
-import { interpolate } from '../strings';
+import { interpolateTemplate } from '../strings';
 
 const ACTION_ICONS = {
   play: <Icon name="play" size={22} isFilled />,
@@ -47,7 +47,7 @@ export function Controls({ onUnitsChange }: ControlsProps): ReactElement {
       </IconButton>
       <div className="options">
         <IconButton
-          label={interpolate(controlStrings.speed, { speed })}
+          label={interpolateTemplate(controlStrings.speed, { speed })}
           className="speed-button"
           aria-keyshortcuts="S"
           onClick={clock.cycleSpeed}

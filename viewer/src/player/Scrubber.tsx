@@ -11,7 +11,7 @@ import { getScrubPositionS } from '@core/story/timeline';
 import { Icon } from '../components/Icon';
 import { useAnimatedRef, useOpacityRef, usePlaybackState } from '../playback/hooks';
 import { usePlayer } from '../playback/PlayerContext';
-import { interpolate } from '../strings';
+import { interpolateTemplate } from '../strings';
 
 /** The strip's own coordinates; CSS stretches it to the available width. */
 const STRIP_SIZE = { width: 1000, height: 44 };
@@ -33,13 +33,13 @@ function Readouts(): ReactElement {
       {elevation && (
         <span className="accent">
           <Icon name="triangle" size={9} isFilled />
-          {interpolate(stripStrings[elevation.key], elevation.values)}
+          {interpolateTemplate(stripStrings[elevation.key], elevation.values)}
         </span>
       )}
       {heartRate && (
         <span className="scrubber-heart-rate secondary">
           <Icon name="heart" size={12} />
-          {interpolate(stripStrings[heartRate.key], heartRate.values)}
+          {interpolateTemplate(stripStrings[heartRate.key], heartRate.values)}
         </span>
       )}
     </p>
@@ -73,7 +73,7 @@ export function Scrubber(): ReactElement {
     const percentage = String(Math.round(progress * 100));
     if (element.ariaValueNow === percentage && element.ariaValueText !== null) return;
     element.ariaValueNow = percentage;
-    element.ariaValueText = interpolate(controlStrings.positionValue, {
+    element.ariaValueText = interpolateTemplate(controlStrings.positionValue, {
       elapsed: formatDuration(timerS),
       total: formatDuration(story.activity.durationS),
     });

@@ -9,7 +9,7 @@ import type { StoryWeather } from '@core/weather/schema';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
 import { usePlayer } from '../playback/PlayerContext';
-import { interpolate, translateWeather } from '../strings';
+import { interpolateTemplate, translateWeather } from '../strings';
 
 export function WeatherChip({ weather }: { weather: StoryWeather }): ReactElement {
   const { formatter, clock } = usePlayer();
@@ -31,7 +31,7 @@ export function WeatherChip({ weather }: { weather: StoryWeather }): ReactElemen
       <button
         type="button"
         className="weather-button text-caption"
-        aria-label={interpolate(weatherStrings.chipLabel, { summary: text })}
+        aria-label={interpolateTemplate(weatherStrings.chipLabel, { summary: text })}
         onClick={openExplanation}
       >
         <span className="weather-chip">

@@ -14,7 +14,7 @@ import { Icon } from '../components/Icon';
 import { MediaImage } from '../components/MediaImage';
 import { setOpacity, useAnimatedRef, usePlaybackState } from '../playback/hooks';
 import { usePlayer } from '../playback/PlayerContext';
-import { interpolate } from '../strings';
+import { interpolateTemplate } from '../strings';
 
 const START_MARKER_SIZE = 11;
 /** At the end the head shrinks by this fraction, and remains as the finish. */
@@ -78,7 +78,7 @@ function Pin({
         type="button"
         className="fill pin"
         tabIndex={-1}
-        aria-label={interpolate(mediaStrings.showPin, { moment })}
+        aria-label={interpolateTemplate(mediaStrings.showPin, { moment })}
         onClick={() => openGallery(mediaIndex)}
       >
         <span className="fill pin-frame">

@@ -27,7 +27,7 @@ function PlayButton({ playback, size }: { playback: Playback; size: number }): R
       aria-label={t(`controls.${action}`)}
       onPress={() => {
         playHaptic('impact');
-        playback.toggle();
+        playback.togglePlayback();
       }}
       style={[styles.circle, { width: size, height: size, backgroundColor: colors.accent }]}
     >
