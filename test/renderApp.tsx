@@ -1,11 +1,12 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { QueryClient } from '@tanstack/react-query';
-import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 
 import { App } from '@/App';
 import { AppProviders } from '@/AppProviders';
 import { updateSettings } from '@/features/settings/settingsStore';
+import type { TabParamList } from '@/navigation/routes';
 import type { Services } from '@/platform/Services';
 import { getQueryClient } from '@/queryClient';
 
@@ -30,6 +31,11 @@ export async function renderApp(services: Services): Promise<void> {
   await updateSettings(services, { hasCompletedWelcome: true });
   await renderFirstLaunch(services);
   await screen.findByRole('heading', { name: 'Activities' });
+}
+
+/** `userEvent.press` takes real time, so on a busy machine a tab would receive a long press. */
+export async function openTab(name: keyof TabParamList): Promise<void> {
+  await act(async () => fireEvent.press(screen.getByLabelText(name)));
 }
 
 /** Returns a `wrapper` for `render` and `renderHook`. */

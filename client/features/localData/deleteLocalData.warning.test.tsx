@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { renderApp } from '@test/renderApp';
+import { openTab, renderApp } from '@test/renderApp';
 import { createActiveShare, createShareFixture } from '@test/shares/shareFixture';
 
 jest.mock('expo-crypto', () => jest.requireActual('@test/shares/mockExpoCrypto'));
@@ -11,7 +11,7 @@ it('warns that an active link will keep working', async () => {
   await createActiveShare(fixture);
   await renderApp(fixture.services);
 
-  await userEvent.press(screen.getByLabelText('Settings'));
+  await openTab('Settings');
   await userEvent.press(await screen.findByRole('button', { name: /^Delete all local data/ }));
 
   expect(await screen.findByText(/1 link is still active.*Unshare it first/)).toBeOnTheScreen();

@@ -7,7 +7,7 @@ import { colors, sportColors } from '@core/theme/colors';
 import { blendColors } from '@core/theme/contrast';
 import { createTestServices } from '@test/createTestServices';
 import { buildFakeWorkout } from '@test/fakeBuilders';
-import { renderApp } from '@test/renderApp';
+import { openTab, renderApp } from '@test/renderApp';
 
 const MONTH_KEY = getMonthKey(toDeviceTime(Date.now()));
 const RUN_DAY_KEY = `${MONTH_KEY}-03`;
@@ -24,7 +24,7 @@ async function openCalendar(): Promise<void> {
     buildDayWorkout(RIDE_DAY_KEY, 'ride', 20_000),
   ];
   await renderApp(createTestServices({ workouts }));
-  await userEvent.press(screen.getByLabelText('Calendar'));
+  await openTab('Calendar');
   await screen.findByText('1 ride');
 }
 

@@ -4,12 +4,12 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { countActivities } from '@/features/activities/cache/activityReads';
 import { createTestServices, type TestServices } from '@test/createTestServices';
 import { buildFakeWorkout } from '@test/fakeBuilders';
-import { renderApp } from '@test/renderApp';
+import { openTab, renderApp } from '@test/renderApp';
 
 async function openSettings(): Promise<TestServices> {
   const services = createTestServices({ workouts: [buildFakeWorkout()] });
   await renderApp(services);
-  await userEvent.press(screen.getByLabelText('Settings'));
+  await openTab('Settings');
   await screen.findByText('Reading 1 workout');
   return services;
 }
@@ -18,7 +18,7 @@ it('applies miles to the list', async () => {
   await openSettings();
 
   await userEvent.press(screen.getByRole('radio', { name: 'Miles' }));
-  await userEvent.press(screen.getByLabelText('Activities'));
+  await openTab('Activities');
 
   expect(await screen.findByRole('button', { name: /6\.21\smi/ })).toBeOnTheScreen();
 });

@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { revokeShare } from '@/features/shares/revokeShare';
 import { deleteShareSecrets } from '@/features/shares/shareSecrets';
 import { saveShare } from '@/features/shares/shareStore';
-import { renderApp } from '@test/renderApp';
+import { openTab, renderApp } from '@test/renderApp';
 import { openShareLink } from '@test/shares/openShareLink';
 import {
   createActiveShare,
@@ -30,7 +30,7 @@ async function pressButton(name: string): Promise<void> {
 
 async function openSharedTab(): Promise<void> {
   await renderApp(fixture.services);
-  await act(async () => fireEvent.press(screen.getByLabelText('Shared')));
+  await openTab('Shared');
 }
 
 async function confirmUnshare(): Promise<void> {
