@@ -3,7 +3,7 @@ import { photoScenarios } from './photoScenarios';
 import type { Scenario } from './Scenario';
 import { sharingScenarios } from './sharingScenarios';
 import { WORKOUT_FILE_SCENARIO_NAME, workoutFileScenario } from './workoutFileScenario';
-import { createLargeLibrary, createYearLibrary } from '../fixtures/library';
+import { createLargeLibrary, createUnmappedLibrary, createYearLibrary } from '../fixtures/library';
 
 export const DEFAULT_SCENARIO_NAME = 'default';
 
@@ -27,6 +27,12 @@ export const scenarios: Record<string, Scenario> = {
       const { workouts, assets } = createYearLibrary(now);
       return { workouts: workouts.filter(({ sport }) => sport === 'run'), assets };
     },
+  },
+  'no-street-map': {
+    group: 'Library',
+    title: 'No street map',
+    description: 'Runs on the world base, with the other routes as streets.',
+    createLibrary: createUnmappedLibrary,
   },
   'large-library': {
     group: 'Library',

@@ -39,6 +39,7 @@ test('a hike, from the title to the poster', async ({ page }) => {
 
 const STORIES = {
   run: /^Punta Carretas/,
+  treadmill: /^Evening run.*19:06/,
   crossing: /^Schellenberg/,
   'long-name': /^Ruggeller Riet Nature/,
 };
@@ -73,6 +74,15 @@ test('numbers only, after route consent was refused', async ({ page }) => {
   await captureAt(page, 0.56, 'story-numbers-only');
   await expect(page.getByRole('button', { name: 'Show route' })).toBeVisible();
   await captureAt(page, 1, 'story-numbers-only-end');
+});
+
+test('no street map', async ({ page }) => {
+  await openApp(page, { scenario: 'no-street-map' });
+  await captureScreenshot(page, 'activities-no-photos');
+  await openLatestStory(page);
+  await pauseStory(page);
+  await captureAt(page, 0.56, 'story-no-street-map');
+  await captureAt(page, 1, 'story-no-street-map-end');
 });
 
 test('a deleted photo', async ({ page }) => {
