@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { emulateSafeArea, openApp, openLatestStory, openWelcome } from '../support/app';
+import { emulateSafeArea, openApp, openWelcome } from '../support/app';
 import { captureScreenshot } from '../support/screenshots';
 
 test('the error boundary', async ({ page }) => {
@@ -28,7 +28,13 @@ test('a story that the read quota blocks', async ({ page }) => {
   await openApp(page, { scenario: 'quota' });
   await expect(page.getByText('limits how fast')).toBeVisible();
   await captureScreenshot(page, 'activities-quota');
-  await openLatestStory(page);
+  // The first rows' routes were cached before the quota ran out, so an older story is opened.
+  await page.getByRole('radio', { name: 'Snow' }).click();
+  await expect(page.getByRole('button', { name: /^Latest.*, Snow,/ })).toBeVisible();
+  await page
+    .getByRole('button', { name: /, Snow,/ })
+    .nth(2)
+    .click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreenshot(page, 'story-error');
 });
