@@ -141,6 +141,6 @@ test('a workout without a route plays as numbers only', async ({ page }) => {
   treadmillStory.activity.distanceM = 6000;
   await openPausedStory(page, (await publishShare(treadmillStory)).link);
   await page.keyboard.press('End');
-  await expect(page.getByText('No route recorded')).toBeVisible();
+  await expect(page.getByText('No route')).toBeVisible();
   await expect(page.getByText('6.00')).toBeVisible();
 });

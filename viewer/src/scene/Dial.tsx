@@ -28,7 +28,7 @@ export function Dial({ layout }: { layout: StoryLayout }): ReactElement {
         <DialTicks />
       </svg>
       <div ref={counterRef} className="fill dial-counter" data-kind={kind}>
-        <p className="text-label muted">No route recorded</p>
+        <p className="text-label muted">No route</p>
         <p className="text-number-display">{quantity.value}</p>
         <p className="text-heading secondary">{quantity.unit || counterStrings[kind]}</p>
       </div>
