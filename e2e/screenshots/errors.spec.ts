@@ -1,16 +1,11 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
-import { emulateSafeArea, openApp, openWelcome } from '../support/app';
+import { emulateSafeArea, openApp, openLatestStory, openTab, openWelcome } from '../support/app';
 import { captureScreenshot } from '../support/screenshots';
+import { addUnreadableRecord, stallStorageReads } from '../support/storage';
 
 test('the error boundary', async ({ page }) => {
-  await page.addInitScript(() => {
-    const { getItem } = Storage.prototype;
-    Storage.prototype.getItem = function (key) {
-      if (key === 'settings/current') throw new Error('Storage is unavailable');
-      return getItem.call(this, key);
-    };
-  });
+  await addUnreadableRecord(page, 'settings/current');
   await emulateSafeArea(page);
   await page.goto('/');
   await expect(page.getByRole('heading', { name: 'Something went wrong' })).toBeVisible();
@@ -37,4 +32,46 @@ test('a story that the read quota blocks', async ({ page }) => {
     .click();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await captureScreenshot(page, 'story-error');
+});
+
+async function captureErrorAndLoading(page: Page, screenName: string): Promise<void> {
+  const retryButton = page.getByRole('button', { name: 'Try again' });
+  await expect(retryButton).toBeVisible();
+  await captureScreenshot(page, `${screenName}-error`);
+
+  await stallStorageReads(page);
+  await retryButton.click();
+  await expect(retryButton).toBeHidden();
+  await captureScreenshot(page, `${screenName}-loading`);
+}
+
+test('the Shared tab with unreadable shares', async ({ page }) => {
+  await addUnreadableRecord(page, 'shares/unreadable');
+  await openApp(page);
+  await openTab(page, 'Shared');
+  await captureErrorAndLoading(page, 'shared');
+});
+
+test('the Share screen with unreadable shares', async ({ page }) => {
+  await addUnreadableRecord(page, 'shares/unreadable');
+  await openApp(page);
+  await openLatestStory(page);
+  await page.getByRole('button', { name: 'Share', exact: true }).click();
+  await captureErrorAndLoading(page, 'share');
+});
+
+test('the lists with an unavailable cache', async ({ page }) => {
+  await page.addInitScript(() => {
+    // In a browser, SQLite runs in a worker.
+    Worker.prototype.postMessage = () => {
+      throw new Error('SQLite is unavailable');
+    };
+  });
+  await openApp(page);
+  await expect(page.getByText('Your workouts couldn’t be loaded.')).toBeVisible();
+  await captureScreenshot(page, 'activities-error');
+
+  await openTab(page, 'Calendar');
+  await expect(page.getByText('This month couldn’t be loaded.')).toBeVisible();
+  await captureScreenshot(page, 'calendar-error');
 });

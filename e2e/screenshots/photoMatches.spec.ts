@@ -2,6 +2,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { openApp, openLatestStory } from '../support/app';
 import { captureScreenshot } from '../support/screenshots';
+import { addUnreadableRecord, stallStorageReads } from '../support/storage';
 
 async function pressPhotos(page: Page): Promise<void> {
   await page.getByRole('button', { name: 'Photos', exact: true }).click();
@@ -92,7 +93,7 @@ test('no photos that day', async ({ page }) => {
   await captureScreenshot(page, 'photos-empty');
 });
 
-// AsyncStorage uses localStorage in a browser, so the tests below fail its reads and writes there.
+// AsyncStorage uses localStorage in a browser, so the test fails its writes there.
 test('a failed save', async ({ page }) => {
   await openPhotoMatches(page);
   await getTiles(page).first().click();
@@ -109,19 +110,12 @@ test('a failed save', async ({ page }) => {
 });
 
 test('a failed load and its retry', async ({ page }) => {
-  await page.addInitScript(() => {
-    const { getItem } = Storage.prototype;
-    localStorage.setItem('photoChoices/unreadable', '');
-    Storage.prototype.getItem = function (key) {
-      if (key === 'photoChoices/unreadable') throw new Error('Storage is unreadable');
-      return getItem.call(this, key);
-    };
-  });
+  await addUnreadableRecord(page, 'photoChoices/unreadable');
   await openPhotoMatches(page);
   await expect(page.getByText('Your photos couldn’t be loaded.')).toBeVisible();
   await captureScreenshot(page, 'photos-error');
 
-  await page.evaluate(() => Reflect.set(Storage.prototype, 'getItem', () => new Promise(() => {})));
+  await stallStorageReads(page);
   await page.getByRole('button', { name: 'Try again' }).last().click();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await captureScreenshot(page, 'photos-loading');
