@@ -17,15 +17,7 @@ const transformedPackages = [
   'standard-navigation',
   '@mapbox',
   'pbf',
-  'flatbush',
-  'flatqueue',
-  'kdbush',
   'lineclip',
-  'rbush',
-  'quickselect',
-  'p-',
-  'yocto-queue',
-  'eventemitter3',
 ];
 
 /** Importing a bundled map yields its path, so that tests read the real tiles. */
